@@ -1,0 +1,95 @@
+:root {
+  color-scheme: light dark;
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: light-dark(#ddd7ca, #060807);
+}
+
+#root {
+  position: relative;
+  display: flex;
+  max-width: 390px;
+  height: 100%;
+  margin: 0 auto;
+  overflow: clip;
+}
+
+/* A phone draws no scroll bar gutter or focus ring, and grows a multiline input with its text. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+textarea {
+  field-sizing: content;
+}
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
+
+.picker-input,
+.picker-input::-webkit-calendar-picker-indicator {
+  position: absolute;
+  inset: 0;
+  box-sizing: border-box;
+  width: 100%;
+  height: 100%;
+  margin: 0;
+  opacity: 0;
+  cursor: pointer;
+}
+
+dialog {
+  width: 270px;
+  padding: 20px 0 0;
+  border: 0;
+  border-radius: 16px;
+  background: light-dark(#fff, #252c28);
+  font: 14px/19px Inter;
+  text-align: center;
+  overflow-wrap: anywhere;
+}
+
+dialog::backdrop {
+  background: rgb(0 0 0 / 40%);
+}
+
+dialog :is(h2, p) {
+  margin: 0 16px 6px;
+  white-space: pre-line;
+}
+
+dialog h2 {
+  font: 600 17px/22px Inter;
+}
+
+dialog p {
+  margin-bottom: 18px;
+}
+
+dialog button {
+  display: block;
+  width: 100%;
+  min-height: 46px;
+  border: 0;
+  border-top: 1px solid light-dark(#e6e0d4, #3a433e);
+  background: none;
+  color: light-dark(#2c5a48, #92c7ad);
+  font: 500 16px Inter;
+  cursor: pointer;
+}
+
+dialog button.destructive {
+  color: light-dark(#b23a2e, #f2938a);
+}

@@ -1,0 +1,4 @@
+export {
+  StackLayout as default,
+  bibleStackSettings as unstable_settings,
+} from '../../../../root/stack-layout';

@@ -1,0 +1,43 @@
+import { createEventEmitter, type Unsubscribe } from '../../lib/event-emitter';
+import type { KeyValueStore } from '../../services/key-value-store';
+import { type Preferences, preferencesSchema } from './preferences';
+
+const STORAGE_KEY = 'preferences';
+
+export interface PreferenceStore {
+  getPreferences: () => Preferences;
+  /** Applies `changes` at once, and reverts them if they cannot be stored. */
+  updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
+  /** Empties the key-value store and restores the defaults. */
+  clearPreferences: () => Promise<void>;
+  addChangeListener: (listener: () => void) => Unsubscribe;
+}
+
+export async function loadPreferenceStore(keyValueStore: KeyValueStore): Promise<PreferenceStore> {
+  const changeEmitter = createEventEmitter();
+  let preferences = preferencesSchema.parse(JSON.parse((await keyValueStore.getItem(STORAGE_KEY)) ?? '{}'));
+
+  function setPreferences(nextPreferences: Preferences): void {
+    preferences = nextPreferences;
+    changeEmitter.emit();
+  }
+
+  return {
+    getPreferences: () => preferences,
+    async updatePreferences(changes) {
+      const previousPreferences = preferences;
+      setPreferences({ ...preferences, ...changes });
+      try {
+        await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(preferences));
+      } catch (error) {
+        setPreferences(previousPreferences);
+        throw error;
+      }
+    },
+    async clearPreferences() {
+      await keyValueStore.clear();
+      setPreferences(preferencesSchema.parse({}));
+    },
+    addChangeListener: changeEmitter.addListener,
+  };
+}

@@ -1,0 +1,21 @@
+import { useServices } from './use-services';
+
+export interface ConfirmationRequest {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+}
+
+/** Returns a function that asks before a destructive action and resolves to the user's answer. */
+export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
+  const { dialogs } = useServices();
+  return async ({ confirmLabel, cancelLabel = 'Cancel', ...texts }) => {
+    const choice = await dialogs.showDialog({
+      ...texts,
+      actions: [{ value: 'confirm', label: confirmLabel, isDestructive: true }],
+      cancelLabel,
+    });
+    return choice !== null;
+  };
+}

@@ -1,0 +1,13 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from './use-services';
+
+export function useIsScreenReaderEnabled(): boolean {
+  const { screenReader } = useServices();
+  const [isEnabled, setIsEnabled] = useState(false);
+  useEffect(() => {
+    void screenReader.isEnabled().then(setIsEnabled);
+    return screenReader.addChangeListener(setIsEnabled);
+  }, [screenReader]);
+  return isEnabled;
+}

@@ -1,0 +1,36 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { type ReactNode, use } from 'react';
+
+import { usePreference } from '../hooks/use-preference';
+import { ColorSchemeContext } from '../ui/theme';
+import { ToastHost } from '../ui/toast';
+import { palettes } from '../ui/tokens';
+import { renderInErrorBoundary } from './error-boundary';
+import { useDataLifecycle } from './use-data-lifecycle';
+
+const NAVIGATION_THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...palettes.light } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, ...palettes.dark } },
+};
+
+export function RootLayout(): ReactNode {
+  const isOnboarded = usePreference('isOnboarded');
+  useDataLifecycle();
+
+  return (
+    <ThemeProvider value={NAVIGATION_THEMES[use(ColorSchemeContext)]}>
+      <BottomSheetModalProvider>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} screenLayout={renderInErrorBoundary}>
+          <Stack.Protected guard={isOnboarded}>
+            <Stack.Screen name="(main)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isOnboarded}>
+            <Stack.Screen name="onboarding" />
+          </Stack.Protected>
+        </Stack>
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

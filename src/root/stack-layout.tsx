@@ -1,0 +1,21 @@
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { renderInErrorBoundary } from './error-boundary';
+
+// An anchor stays under a screen that a link opens from a cold start, so Back has a destination.
+export const mainStackSettings = { anchor: '(tabs)' };
+export const bibleStackSettings = { anchor: 'index' };
+
+/** Presents a route file named `form` as a modal, and pushes every other. */
+export function StackLayout(): ReactNode {
+  return (
+    <Stack
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        presentation: route.name.endsWith('form') ? 'modal' : 'card',
+      })}
+      screenLayout={renderInErrorBoundary}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ComponentType } from 'react';
+
+import type { Database } from '../db/database';
+import type { AppStateService } from './app-state-service';
+import type { BibleSource } from './bible-source';
+import type { Clock } from './clock';
+import type { DateTimePickerProps } from './date-time-picker';
+import type { DialogService } from './dialog-service';
+import type { KeyValueStore } from './key-value-store';
+import type { LocaleSettings } from './locale-settings';
+import type { ScreenReaderService } from './screen-reader-service';
+
+/** Everything that the app needs from the device. Each entry point builds its own set. */
+export interface Services {
+  /** Resolves to the same instance on every call. */
+  openDatabase: () => Promise<Database>;
+  keyValueStore: KeyValueStore;
+  bibleSource: BibleSource;
+  clock: Clock;
+  createId: () => string;
+  getLocaleSettings: () => LocaleSettings;
+  appState: AppStateService;
+  screenReader: ScreenReaderService;
+  dialogs: DialogService;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+  copyText: (text: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  playHaptic: () => void;
+  /** Sets the colour scheme of the system's own controls: alerts, pickers, the keyboard. */
+  setNativeAppearance: (appearance: 'system' | 'light' | 'dark') => void;
+}

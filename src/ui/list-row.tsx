@@ -1,0 +1,82 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Row } from './stack';
+import { Text } from './text';
+import { spacing, type TextVariant } from './tokens';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  title: string;
+  titleVariant?: TextVariant;
+  subtitle?: string;
+  icon?: LucideIcon;
+  /** Secondary text at the end of the row. It moves under the title when both do not fit. */
+  value?: string;
+  /** Replaces the chevron of a pressable row; null removes it. */
+  trailing?: ReactNode;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  title,
+  titleVariant = 'body',
+  subtitle,
+  icon,
+  value,
+  trailing,
+  isDestructive,
+  ...props
+}: ListRowProps): ReactNode {
+  const hasChevron = trailing === undefined && props.onPress;
+  const content = (
+    <>
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      <Row fill wrap justify="space-between" style={styles.texts}>
+        <View style={styles.titles}>
+          <Text
+            variant={titleVariant}
+            color={isDestructive ? 'danger' : 'text'}
+            weight={subtitle ? 'medium' : undefined}
+          >
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="caption" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text variant="label" weight="regular" color="textSecondary">
+            {value}
+          </Text>
+        )}
+      </Row>
+      {hasChevron ? <Icon icon={ChevronRight} color="textSecondary" size={18} /> : trailing}
+    </>
+  );
+
+  return props.onPress ? (
+    <Touchable style={styles.row} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.lg,
+  },
+  texts: { columnGap: spacing.sm, paddingVertical: 10 },
+  titles: { flexShrink: 1 },
+});
