@@ -4,13 +4,13 @@ import { gunzipSync } from 'node:zlib';
 
 import JSZip from 'jszip';
 
-import type { VerseRecord } from '../../src/core/bible/verse-record';
-import { getBookEntryName } from '../../src/core/bible/zip-bible-source';
-import { groupBy } from '../../src/lib/group-by';
 import { applyErrata, renumberWebVerses } from './corrections';
 import { readImpVerses } from './imp-reader';
 import { getPlainText, toVerseRecord, type VerseDraft } from './verse-draft';
 import { readYltVerses } from './ylt-reader';
+import type { VerseRecord } from '../../src/core/bible/verse-record';
+import { getBookEntryName } from '../../src/core/bible/zip-bible-source';
+import { groupBy } from '../../src/lib/group-by';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/bible');
 /** A fixed timestamp makes the archives reproducible. */

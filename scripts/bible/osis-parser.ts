@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 
-import type { BreakKind, HeadingKind, TextStyle } from '../../src/core/bible/verse-record';
 import type { Character } from './verse-draft';
+import type { BreakKind, HeadingKind, TextStyle } from '../../src/core/bible/verse-record';
 
 const STYLE_BY_ELEMENT: Record<string, TextStyle> = {
   q: 'wordsOfJesus',
@@ -60,7 +60,8 @@ export function parseOsisFragment(fragment: string, initialMarkup: PendingMarkup
       onclosetag(name) {
         openElements.pop();
         if (name === 'note') {
-          footnotes.push(collapseSpaces(footnoteText));
+          // The WEB source omits the space after an ampersand.
+          footnotes.push(collapseSpaces(footnoteText.replaceAll('&', '& ')));
           footnoteText = '';
           // A footnote of the WEB can stand in place of the space between two words.
           appendText(' ');
