@@ -1,3 +1,5 @@
+import { browserFiles } from './stand-ins/browser-files';
+import { browserAuthentication } from './stand-ins/browser-authentication';
 import { Asset } from 'expo-asset';
 
 import { createDatabase } from '../src/db/database';
@@ -37,7 +39,7 @@ export function createPreviewServices(parameters: PreviewParameters): Services {
     }),
     appState: appStateAdapter,
     screenReader: { isEnabled: async () => false, addChangeListener: () => () => {} },
-    dialogs: browserDialogs,
+    dialogs: browserDialogs, files: browserFiles, authentication: browserAuthentication,
     DateTimePicker: BrowserDateTimePicker,
     copyText: (text) => navigator.clipboard.writeText(text),
     async shareText(text) {

@@ -1,7 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { AppProviders } from '../src/root/app-providers';
+
+// This is fake time. It advances 50 ms a step, and a translation import needs one step for each book.
+configure({ asyncUtilTimeout: 5000 });
 
 /** Launches the real router on the device of `createTestApp`. A second call is a restart. */
 export async function renderApp(app, url = '/', { isOnboarded = true } = {}) {

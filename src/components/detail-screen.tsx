@@ -12,9 +12,11 @@ const MAX_DISPLAY_TITLE_LENGTH = 48;
 interface ScreenTitleProps {
   title: string;
   subtitle?: ReactNode;
+/** The user's own longer text about the item. */
+description?: string;
 }
 
-export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactNode {
+export function ScreenTitle({ title, subtitle, description = '' }: ScreenTitleProps): ReactNode {
   return (
     <Column gap="xs" style={styles.title}>
       <Text variant={title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'} role="heading">
@@ -27,7 +29,7 @@ export function ScreenTitle({ title, subtitle }: ScreenTitleProps): ReactNode {
       ) : (
         subtitle
       )}
-    </Column>
+    {description !== '' && <Text variant="excerpt" selectable style={styles.description}>{description}</Text>}</Column>
   );
 }
 
@@ -53,5 +55,5 @@ export function DetailScreen({ actions, footer, children, ...titleProps }: Detai
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: spacing.xs },
+  title: { paddingHorizontal: spacing.xs }, description: { paddingTop: spacing.sm },
 });

@@ -1,12 +1,12 @@
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { useServices } from '../hooks/use-services';
 import { Card } from '../ui/card';
 import { Icon } from '../ui/icon';
-import { useScrollRef } from '../ui/scroll-ref';
+import { ScrollRefContext } from '../ui/scroll-ref';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 
@@ -31,7 +31,7 @@ export function SortableList<Item extends { id: string }>({
   onReorder,
 }: SortableListProps<Item>): ReactNode {
   const { dialogs, playHaptic } = useServices();
-  const scrollRef = useScrollRef();
+  const scrollRef = use(ScrollRefContext);
 
   function moveItem(item: Item, index: number, actionName: string | null): void {
     if (actionName !== 'moveUp' && actionName !== 'moveDown') return;

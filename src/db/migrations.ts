@@ -1,3 +1,4 @@
+import { SEARCH_SCHEMA } from './schema/search-schema';
 import { BIBLE_SCHEMA } from './schema/bible-schema';
 import { JOURNAL_SCHEMA } from './schema/journal-schema';
 import { PLANNER_SCHEMA } from './schema/planner-schema';
@@ -16,8 +17,7 @@ const MIGRATIONS = [
     PLANNER_SCHEMA,
     HABIT_SCHEMA,
     JOURNAL_SCHEMA,
-    PRAYER_SCHEMA,
-  ].join(''),
+    PRAYER_SCHEMA, SEARCH_SCHEMA].join(''),
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

@@ -78,3 +78,14 @@ export function getDayOfMonth(date: LocalDate): number {
 export function getDayOfYear(date: LocalDate): number {
   return countDaysBetween(`${date.slice(0, 4)}-01-01`, date) + 1;
 }
+
+export function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
+/** Returns the whole weeks that cover `startDate` to `endDate`. */
+export function listWeeks(startDate: LocalDate, endDate: LocalDate, weekStart: Weekday): LocalDate[][] {
+  const firstDate = getStartOfWeek(startDate, weekStart);
+  const weekCount = Math.floor(countDaysBetween(firstDate, endDate) / 7) + 1;
+  return Array.from({ length: weekCount }, (_, index) => listDates(addDays(firstDate, index * 7), 7));
+}

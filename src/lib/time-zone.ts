@@ -54,3 +54,7 @@ export function toInstant(dateTime: LocalDateTime, timeZone: string): Instant {
   const offsetAfter = getOffset(utcInstant + MS_PER_DAY);
   return utcInstant - (isValidOffset(offsetAfter) ? offsetAfter : offsetBefore);
 }
+
+export function getStartOfDay(date: LocalDate, timeZone: string): Instant {
+  return toInstant({ date, time: '00:00' }, timeZone);
+}

@@ -1,3 +1,5 @@
+import { fileAdapter } from './file-adapter';
+import { authenticationAdapter } from './authentication-adapter';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
@@ -25,7 +27,7 @@ export const phoneServices: Services = {
   getLocaleSettings,
   appState: appStateAdapter,
   screenReader: screenReaderAdapter,
-  dialogs: dialogAdapter,
+  dialogs: dialogAdapter, files: fileAdapter, authentication: authenticationAdapter,
   DateTimePicker: NativeDateTimePicker,
   async copyText(text) {
     await setStringAsync(text);

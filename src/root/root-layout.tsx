@@ -1,3 +1,4 @@
+import { useJournalLockLifecycle } from './use-journal-lock-lifecycle';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactNode, use } from 'react';
@@ -16,7 +17,7 @@ const NAVIGATION_THEMES = {
 
 export function RootLayout(): ReactNode {
   const isOnboarded = usePreference('isOnboarded');
-  useDataLifecycle();
+  useDataLifecycle(); useJournalLockLifecycle();
 
   return (
     <ThemeProvider value={NAVIGATION_THEMES[use(ColorSchemeContext)]}>

@@ -41,7 +41,7 @@ export function ServicesProvider({ services, onStartSettled, children }: Service
     return (
       <ErrorScreen
         title="The app couldn’t start."
-        message="Nothing has been erased. Check that your phone has free space, then try again."
+        message="Nothing has been erased. Check that your phone has free space."
         error={error}
         onRetry={() => start(services)}
       />

@@ -1,3 +1,5 @@
+export type ReaderLayout = 'paragraph' | 'verse';
+
 export interface TranslationInfo {
   id: string;
   name: string;
@@ -5,7 +7,7 @@ export interface TranslationInfo {
   description: string;
   /** The path of the bundled asset. */
   sourceRef: string;
-  defaultLayout: 'paragraph' | 'verse';
+  defaultLayout: ReaderLayout;
   /** An import with fewer verses fails. */
   minVerseCount: number;
 }

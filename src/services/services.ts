@@ -1,3 +1,5 @@
+import type { FileService } from './file-service';
+import type { AuthenticationService } from './authentication-service';
 import type { ComponentType } from 'react';
 
 import type { Database } from '../db/database';
@@ -21,7 +23,8 @@ export interface Services {
   getLocaleSettings: () => LocaleSettings;
   appState: AppStateService;
   screenReader: ScreenReaderService;
-  dialogs: DialogService;
+  dialogs: DialogService; files: FileService;
+  authentication: AuthenticationService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   copyText: (text: string) => Promise<void>;
   shareText: (text: string) => Promise<void>;

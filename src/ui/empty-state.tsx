@@ -10,7 +10,7 @@ import { radii, spacing } from './tokens';
 
 const ARCH_WIDTH = 148;
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   title: string;
   message?: string;
   period?: DayPeriod;

@@ -5,17 +5,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './icon';
 import { Row } from './stack';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 import { spacing, type TextVariant } from './tokens';
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
-  titleVariant?: TextVariant;
+  titleVariant?: TextVariant; titleWeight?: TextProps['weight'];
   subtitle?: string;
   icon?: LucideIcon;
+/** Stands in place of `icon`. */
+leading?: ReactNode;
   /** Secondary text at the end of the row. It moves under the title when both do not fit. */
   value?: string;
+/** A control in the position of `value`, such as a date picker. */
+accessory?: ReactNode;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -24,9 +28,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'>
 export function ListRow({
   title,
   titleVariant = 'body',
-  subtitle,
-  icon,
-  value,
+  titleWeight, subtitle, icon, leading, value, accessory,
   trailing,
   isDestructive,
   ...props
@@ -34,13 +36,13 @@ export function ListRow({
   const hasChevron = trailing === undefined && props.onPress;
   const content = (
     <>
-      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      {leading} {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <Row fill wrap justify="space-between" style={styles.texts}>
         <View style={styles.titles}>
           <Text
             variant={titleVariant}
             color={isDestructive ? 'danger' : 'text'}
-            weight={subtitle ? 'medium' : undefined}
+            weight={subtitle ? 'medium' : titleWeight}
           >
             {title}
           </Text>
@@ -55,7 +57,7 @@ export function ListRow({
             {value}
           </Text>
         )}
-      </Row>
+      {accessory}</Row>
       {hasChevron ? <Icon icon={ChevronRight} color="textSecondary" size={18} /> : trailing}
     </>
   );

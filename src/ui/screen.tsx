@@ -51,7 +51,8 @@ export const screenStyles = StyleSheet.create({
   content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xxxl },
   /** Fixed content between the header and the body, such as a segmented control. */
   toolbar: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md, gap: spacing.sm },
-  /** The fixed main action under the body. */
+  listHeader: { paddingBottom: spacing.md },
+/** The fixed main action under the body. */
   footer: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
 });
 

@@ -1,3 +1,4 @@
+import { useAndroidBack } from './use-android-back';
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
@@ -7,7 +8,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
@@ -33,14 +34,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     modalRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   // The library also reports the end of the exit animation after unmounting, when another sheet may be open.
   function closeIfMounted(): void {

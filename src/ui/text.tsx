@@ -26,7 +26,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      {...(isCompact && { maxFontSizeMultiplier: COMPACT_FONT_SCALE, testID: 'compact-text' })}
+      maxFontSizeMultiplier={isCompact ? COMPACT_FONT_SCALE : undefined}
       style={[
         typography[variant],
         { color: colors[color] },

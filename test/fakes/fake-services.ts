@@ -1,3 +1,4 @@
+import { createFakeFiles } from './fake-files';
 import { randomUUID } from 'node:crypto';
 
 import { createDatabase } from '../../src/db/database';
@@ -31,7 +32,7 @@ export function createFakeServices({
     getLocaleSettings: () => ({ languageTag, weekStart, uses24HourClock: null }),
     appState: { addChangeListener: appStateEmitter.addListener, emitChange: appStateEmitter.emit },
     screenReader: { isEnabled: async () => isScreenReaderEnabled, addChangeListener: () => () => {} },
-    dialogs: createFakeDialogs(),
+    dialogs: createFakeDialogs(), files: createFakeFiles(), authentication: { hasPasscode: jest.fn(async () => true), authenticate: jest.fn(async () => true), setAppSwitcherProtection: jest.fn(async () => {}) },
     // A host element that keeps its props, so a test can call its `onChange`.
     DateTimePicker: 'DateTimePicker',
     copyText: jest.fn(async () => {}),

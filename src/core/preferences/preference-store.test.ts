@@ -19,11 +19,11 @@ test('replaces only the invalid field with its default', async () => {
   expect(store.getPreferences()).toMatchObject({ appearance: 'system', isOnboarded: true });
 });
 
-test('reverts a change that cannot be stored', async () => {
+test('keeps a change in memory when it cannot be stored', async () => {
   const keyValueStore = createFakeKeyValueStore();
   const store = await loadPreferenceStore(keyValueStore);
   jest.spyOn(keyValueStore, 'setItem').mockRejectedValue(new Error('Disk full'));
 
   await expect(store.updatePreferences({ appearance: 'dark' })).rejects.toThrow('Disk full');
-  expect(store.getPreferences().appearance).toBe('system');
+  expect(store.getPreferences().appearance).toBe('dark');
 });

@@ -6,7 +6,7 @@ const STORAGE_KEY = 'preferences';
 
 export interface PreferenceStore {
   getPreferences: () => Preferences;
-  /** Applies `changes` at once, and reverts them if they cannot be stored. */
+  /** Applies `changes` at once. If storing them fails, they still hold until the app closes. */
   updatePreferences: (changes: Partial<Preferences>) => Promise<void>;
   /** Empties the key-value store and restores the defaults. */
   clearPreferences: () => Promise<void>;
@@ -25,14 +25,8 @@ export async function loadPreferenceStore(keyValueStore: KeyValueStore): Promise
   return {
     getPreferences: () => preferences,
     async updatePreferences(changes) {
-      const previousPreferences = preferences;
       setPreferences({ ...preferences, ...changes });
-      try {
-        await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(preferences));
-      } catch (error) {
-        setPreferences(previousPreferences);
-        throw error;
-      }
+await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(preferences));
     },
     async clearPreferences() {
       await keyValueStore.clear();

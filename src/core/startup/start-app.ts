@@ -1,3 +1,4 @@
+import { createJournalLock, type JournalLock } from '../lock/journal-lock';
 import type { Database } from '../../db/database';
 import type { Services } from '../../services/services';
 import { createTranslationImporter, type TranslationImporter } from '../bible/translation-importer';
@@ -9,7 +10,7 @@ import { initializeSettings } from '../settings/settings-repository';
 export interface AppServices extends Services {
   database: Database;
   preferenceStore: PreferenceStore;
-  translationImporter: TranslationImporter;
+  translationImporter: TranslationImporter; journalLock: JournalLock;
 }
 
 export async function startApp(services: Services): Promise<AppServices> {
@@ -22,5 +23,6 @@ export async function startApp(services: Services): Promise<AppServices> {
     await clearInterruptedImport(connection);
   });
   const translationImporter = createTranslationImporter({ ...services, database });
-  return { ...services, database, preferenceStore, translationImporter };
+  const journalLock = createJournalLock(services, preferenceStore);
+return { ...services, database, preferenceStore, translationImporter, journalLock };
 }

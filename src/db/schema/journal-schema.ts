@@ -10,6 +10,8 @@ export interface JournalTables {
     createdAt: Instant;
     updatedAt: Instant;
   };
+  /** A passage that the entry of `date` cites, derived from its text. */
+  journalCitation: { date: LocalDate; sortOrder: number; startId: number; endId: number };
 }
 
 export const JOURNAL_SCHEMA = `
@@ -21,4 +23,12 @@ export const JOURNAL_SCHEMA = `
     created_at INTEGER NOT NULL,
     updated_at INTEGER NOT NULL
   ) STRICT;
+
+  CREATE TABLE journal_citation (
+    date TEXT NOT NULL REFERENCES journal_entry (date) ON DELETE CASCADE,
+    sort_order INTEGER NOT NULL,
+    start_id INTEGER NOT NULL,
+    end_id INTEGER NOT NULL,
+    PRIMARY KEY (date, sort_order)
+  ) STRICT, WITHOUT ROWID;
 `;

@@ -1,0 +1,19 @@
+import { importTranslation } from '../../src/core/bible/translation-import';
+import { startApp } from '../../src/core/startup/start-app';
+import { createWriteContext } from '../../src/core/time/write-context';
+import type { Services } from '../../src/services/services';
+import { insertHistorySample } from './history-sample';
+import { insertTypicalSample } from './typical-sample';
+
+/** Fills the database and skips onboarding. After onboarding the database is the user's, and is left alone. */
+export async function loadSampleData(services: Services, sampleName: 'typical' | 'ten-years'): Promise<void> {
+  const app = await startApp(services);
+  if (app.preferenceStore.getPreferences().isOnboarded) return;
+
+  await importTranslation(app, 'web');
+  await app.database.runWrite(async (connection) => {
+    const sample = await insertTypicalSample(connection, createWriteContext(services));
+    if (sampleName === 'ten-years') await insertHistorySample(sample, 10);
+  });
+  await app.preferenceStore.updatePreferences({ isOnboarded: true, lastReadVerseId: 41_003_020 });
+}

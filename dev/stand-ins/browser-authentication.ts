@@ -1,0 +1,16 @@
+import type { AuthenticationService } from '../../src/services/authentication-service';
+import { browserDialogs } from './browser-dialogs';
+
+export const browserAuthentication: AuthenticationService = {
+  hasPasscode: async () => true,
+  async authenticate(reason) {
+    const choice = await browserDialogs.showDialog({
+      title: reason,
+      message: 'A phone asks for a face, a fingerprint or its passcode here.',
+      actions: [{ value: 'authenticate', label: 'Authenticate' }],
+      cancelLabel: 'Cancel',
+    });
+    return choice !== null;
+  },
+  setAppSwitcherProtection: async () => {},
+};

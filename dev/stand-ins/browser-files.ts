@@ -1,0 +1,3 @@
+import type { FileService } from '../../src/services/file-service';
+
+export const browserFiles: FileService = {};

@@ -1,0 +1,1 @@
+export { TabReaderScreen as default } from '../../../../../screens/bible/reader-screen';

@@ -1,0 +1,1 @@
+export { ChapterListScreen as default } from '../../../../../screens/bible/chapter-list-screen';

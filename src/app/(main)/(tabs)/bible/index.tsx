@@ -1,0 +1,1 @@
+export { BookListScreen as default } from '../../../../screens/bible/book-list-screen';

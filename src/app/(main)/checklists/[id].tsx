@@ -1,0 +1,1 @@
+export { ChecklistDetailScreen as default } from '../../../screens/checklists/checklist-detail-screen';

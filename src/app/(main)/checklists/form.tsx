@@ -1,0 +1,1 @@
+export { ChecklistFormScreen as default } from '../../../screens/checklists/checklist-form-screen';

@@ -1,0 +1,1 @@
+export { DeadlineDetailScreen as default } from '../../../screens/deadlines/deadline-detail-screen';

@@ -1,0 +1,1 @@
+export { DeadlineFormScreen as default } from '../../../screens/deadlines/deadline-form-screen';

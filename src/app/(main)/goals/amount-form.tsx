@@ -1,0 +1,1 @@
+export { AmountFormScreen as default } from '../../../screens/goals/amount-form-screen';

@@ -1,0 +1,1 @@
+export { HabitDetailScreen as default } from '../../../screens/habits/habit-detail-screen';

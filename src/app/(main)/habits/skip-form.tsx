@@ -1,0 +1,1 @@
+export { SkipFormScreen as default } from '../../../screens/habits/skip-form-screen';

@@ -1,0 +1,1 @@
+export { JournalEntryScreen as default } from '../../../screens/journal/journal-entry-screen';

@@ -1,0 +1,1 @@
+export { PushedReaderScreen as default } from '../../../../screens/bible/reader-screen';

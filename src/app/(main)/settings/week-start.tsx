@@ -1,0 +1,1 @@
+export { WeekStartScreen as default } from '../../../screens/settings/week-start-screen';

@@ -1,0 +1,1 @@
+export { SavedVersesScreen as default } from '../../../screens/verses/saved-verses-screen';

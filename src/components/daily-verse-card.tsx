@@ -1,0 +1,63 @@
+import { router } from 'expo-router';
+import Pin from 'lucide-react-native/icons/pin';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatVerseLabel } from '../core/bible/verse-ref';
+import type { Verse } from '../core/bible/verse-repository';
+import { getVersePath } from '../core/links/routes';
+import { useActiveTranslation } from '../hooks/use-active-translation';
+import { useCurrentTime } from '../hooks/use-current-time';
+import { useVersePin } from '../hooks/use-verse-pin';
+import { useVerseSharing } from '../hooks/use-verse-sharing';
+import { getDayPeriod } from '../lib/day-period';
+import { IconButton } from '../ui/icon-button';
+import { LandscapeBackground } from '../ui/landscape-background';
+import { Row } from '../ui/stack';
+import { Text } from '../ui/text';
+import { radii, sizes, spacing } from '../ui/tokens';
+import { Touchable } from '../ui/touchable';
+
+const HILL_HEIGHT = 74;
+
+export function DailyVerseCard({ verse }: { verse: Verse }): ReactNode {
+  const { time } = useCurrentTime();
+  const translation = useActiveTranslation();
+  const { isPinned, togglePin } = useVersePin(verse.verseId);
+  const { hasText, shareVerses } = useVerseSharing([verse]);
+  const label = formatVerseLabel(verse.displayId);
+  const citation = translation ? `${label} · ${translation.abbreviation}` : label;
+  const openVerse = (): void => router.push(hasText ? getVersePath(verse.verseId) : '/settings/translation');
+
+  return (
+    <View style={styles.card}>
+      <LandscapeBackground period={getDayPeriod(time)} hillHeight={HILL_HEIGHT} />
+      <Touchable style={styles.body} onPress={openVerse}>
+        <Text variant="overline" color="onIllustration">Verse of the day</Text>
+        <Text variant={hasText ? 'scripture' : 'display'} color="onIllustration" style={hasText && styles.verseText}>
+          {verse.text ?? label}
+        </Text>
+      </Touchable>
+      <Row style={styles.footer}>
+        <Touchable style={styles.citation} onPress={openVerse}>
+          <Text variant="label" weight="semibold" color="onIllustration" isCompact>{hasText ? citation : 'Add a Bible to read it'}</Text>
+        </Touchable>
+        {hasText && (
+          <>
+            <IconButton icon={Pin} label={isPinned ? 'Unpin today’s verse' : 'Pin today’s verse'} variant="onIllustration" isFilled={isPinned} onPress={togglePin} />
+            <IconButton icon={Share} label="Share today’s verse" variant="onIllustration" onPress={shareVerses} />
+          </>
+        )}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.verseCard, overflow: 'hidden' },
+  body: { gap: spacing.md, paddingHorizontal: 22, paddingTop: spacing.xl, paddingBottom: 60 },
+  verseText: { fontSize: 21, lineHeight: 31 },
+  footer: { paddingLeft: 22, paddingRight: spacing.sm },
+  citation: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,13 @@
+import dailyVerses from '../../../assets/bible/daily-verses.json';
+import { getDayOfYear, type LocalDate } from '../../lib/local-date';
+import { toVerseId, type VerseId } from './verse-ref';
+
+export function getDailyVerseIndex(date: LocalDate): number {
+  return (getDayOfYear(date) - 1) % dailyVerses.length;
+}
+
+export function getDailyVerseId(date: LocalDate): VerseId {
+  const ref = dailyVerses[getDailyVerseIndex(date)];
+  if (!ref) throw new RangeError(`date is "${date}"; expected YYYY-MM-DD`);
+  return toVerseId(ref);
+}

@@ -1,0 +1,7 @@
+import { getActiveTranslation, type Translation } from '../core/bible/translation-repository';
+import { useDatabaseQuery } from './use-database-query';
+
+/** Returns null when no translation is on this device. */
+export function useActiveTranslation(): Translation | null | undefined {
+  return useDatabaseQuery(['activeTranslation'], getActiveTranslation);
+}

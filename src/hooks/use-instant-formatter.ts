@@ -1,0 +1,13 @@
+import { type Instant, toLocalDateTime } from '../lib/time-zone';
+import { useCurrentTime } from './use-current-time';
+import { useFormatter } from './use-formatter';
+
+/** Returns a function that formats an instant as, for example, "Today, 7:10 AM". */
+export function useInstantFormatter(): (instant: Instant) => string {
+  const { formatRelativeDate, formatTime } = useFormatter();
+  const { today, timeZone } = useCurrentTime();
+  return (instant) => {
+    const { date, time } = toLocalDateTime(instant, timeZone);
+    return `${formatRelativeDate(date, today)}, ${formatTime(time)}`;
+  };
+}

@@ -1,0 +1,3 @@
+import type { FileService } from '../services/file-service';
+
+export const fileAdapter: FileService = {};

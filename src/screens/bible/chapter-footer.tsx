@@ -1,0 +1,33 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ChapterRef, getAdjacentChapter, getChapterLabel } from '../../core/bible/books';
+import { Button } from '../../ui/button';
+import { Column, Row } from '../../ui/stack';
+import { spacing } from '../../ui/tokens';
+
+interface ChapterFooterProps {
+  chapter: ChapterRef;
+  onOpenChapter: (chapter: ChapterRef) => void;
+}
+
+export function ChapterFooter({ chapter, onOpenChapter }: ChapterFooterProps): ReactNode {
+  const previousChapter = getAdjacentChapter(chapter, -1);
+  const nextChapter = getAdjacentChapter(chapter, 1);
+
+  return (
+    <Column gap="md" style={styles.footer}>
+      <Row gap="sm" wrap>
+        {previousChapter && <Button size="small" variant="muted" icon={ChevronLeft} label={getChapterLabel(previousChapter)} onPress={() => onOpenChapter(previousChapter)} />}
+        {nextChapter && <Button size="small" variant="muted" trailingIcon={ChevronRight} label={getChapterLabel(nextChapter)} onPress={() => onOpenChapter(nextChapter)} style={styles.nextButton} />}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingTop: spacing.xxxl },
+  nextButton: { marginLeft: 'auto' },
+});

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+
+import { formatVerseLabel } from '../../core/bible/verse-ref';
+import { getVerse } from '../../core/bible/verse-repository';
+import { getVersePath } from '../../core/links/routes';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { usePreference } from '../../hooks/use-preference';
+import { CardList } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+
+export function ReadingShortcuts(): ReactNode {
+  const lastReadVerseId = usePreference('lastReadVerseId');
+  const lastReadVerse = useDatabaseQuery(
+    ['lastReadVerse', lastReadVerseId],
+    async (connection) => (lastReadVerseId === null ? null : getVerse(connection, lastReadVerseId)),
+    { keepsPreviousData: true },
+  );
+
+  return (
+    <CardList>
+      {lastReadVerse && (
+        <ListRow icon={BookOpen} title="Continue reading" value={formatVerseLabel(lastReadVerse.displayId)} onPress={() => router.push(getVersePath(lastReadVerse.verseId, 'bible'))} />
+      )}
+    </CardList>
+  );
+}

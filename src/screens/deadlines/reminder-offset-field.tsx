@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+
+import { formatReminderOffset, REMINDER_OFFSETS_IN_MINUTES } from '../../core/deadlines/deadline-values';
+import { ChipGroup } from '../../ui/chip-group';
+import { Field } from '../../ui/field';
+
+interface ReminderOffsetFieldProps {
+  minutes: number | null;
+  onChange: (minutes: number | null) => void;
+}
+
+export function ReminderOffsetField({ minutes, onChange }: ReminderOffsetFieldProps): ReactNode {
+  // An imported deadline can have any offset.
+  const options = [...new Set([null, ...REMINDER_OFFSETS_IN_MINUTES, minutes])].map((value) => ({ value, label: value === null ? 'No reminder' : formatReminderOffset(value) }));
+  return (
+    <Field label="Reminder">
+      <ChipGroup label="Reminder" options={options} value={minutes} onChange={onChange} />
+    </Field>
+  );
+}
