@@ -1,8 +1,8 @@
 const { readdirSync } = require('node:fs');
 const path = require('node:path');
 
-const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
 
 /** Each directory under `src/` may import only the directories before it. */
 const LAYERS = [

@@ -9,8 +9,10 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedConfig = {
-// Babel needs a minute for the parser's ES modules. The CommonJS build is the same code with English built in.
-moduleNameMapper: { '^bible-passage-reference-parser/esm/.*': 'bible-passage-reference-parser/cjs/en_bcv_parser.js' },
+  // Babel needs a minute for the parser's ES modules. The CommonJS build is the same code with English built in.
+  moduleNameMapper: {
+    '^bible-passage-reference-parser/esm/.*': 'bible-passage-reference-parser/cjs/en_bcv_parser.js',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
     '/node_modules/react-native-reanimated/plugin/',

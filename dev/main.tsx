@@ -3,12 +3,12 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 
-import { memoizeAsync } from '../src/lib/memoize';
-import { AppRoot } from '../src/root/app-root';
 import { loadFonts } from './fonts';
 import { parsePreviewParameters } from './preview-parameters';
 import { createPreviewServices } from './preview-services';
 import { loadSampleData } from './sample-data/load-sample-data';
+import { memoizeAsync } from '../src/lib/memoize';
+import { AppRoot } from '../src/root/app-root';
 
 const routeContext = require.context('../src/app');
 const parameters = parsePreviewParameters(location.search);

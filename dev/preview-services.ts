@@ -1,16 +1,16 @@
-import { browserFiles } from './stand-ins/browser-files';
-import { browserAuthentication } from './stand-ins/browser-authentication';
 import { Asset } from 'expo-asset';
 
+import type { PreviewParameters } from './preview-parameters';
+import { browserAuthentication } from './stand-ins/browser-authentication';
+import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
+import { browserDialogs } from './stand-ins/browser-dialogs';
+import { browserFiles } from './stand-ins/browser-files';
+import { openWorkerSqlDriver } from './stand-ins/worker-sql-driver';
 import { createDatabase } from '../src/db/database';
 import { memoizeAsync } from '../src/lib/memoize';
 import { appStateAdapter } from '../src/platform/app-state-adapter';
 import { createBundledBibleSource } from '../src/platform/bundled-bible-source';
 import type { Services } from '../src/services/services';
-import type { PreviewParameters } from './preview-parameters';
-import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
-import { browserDialogs } from './stand-ins/browser-dialogs';
-import { openWorkerSqlDriver } from './stand-ins/worker-sql-driver';
 
 export function createPreviewServices(parameters: PreviewParameters): Services {
   const clockOffsetMs = parameters.now === undefined ? 0 : parameters.now - Date.now();
@@ -39,7 +39,9 @@ export function createPreviewServices(parameters: PreviewParameters): Services {
     }),
     appState: appStateAdapter,
     screenReader: { isEnabled: async () => false, addChangeListener: () => () => {} },
-    dialogs: browserDialogs, files: browserFiles, authentication: browserAuthentication,
+    dialogs: browserDialogs,
+    files: browserFiles,
+    authentication: browserAuthentication,
     DateTimePicker: BrowserDateTimePicker,
     copyText: (text) => navigator.clipboard.writeText(text),
     async shareText(text) {

@@ -9,9 +9,16 @@ export const test = base.extend<{ pageMonitor: void }>({
   pageMonitor: [
     async ({ page, baseURL }, runTest) => {
       const violations: string[] = [];
-      page.on('console', (message) => message.type() === 'error' && violations.push(`Console error: ${message.text()}`));
+      page.on(
+        'console',
+        (message) => message.type() === 'error' && violations.push(`Console error: ${message.text()}`),
+      );
       page.on('pageerror', (error) => violations.push(`Uncaught exception: ${error.stack}`));
-      page.on('request', (request) => new URL(request.url()).origin !== baseURL && violations.push(`Request to ${request.url()}`));
+      page.on(
+        'request',
+        (request) =>
+          new URL(request.url()).origin !== baseURL && violations.push(`Request to ${request.url()}`),
+      );
       await runTest();
       expect(violations).toEqual([]);
     },
@@ -20,13 +27,23 @@ export const test = base.extend<{ pageMonitor: void }>({
 });
 
 /** Loads the preview with the given URL parameters and waits for its first screen. */
-export async function launchApp(page: Page, path = '/', parameters: Record<string, string> = {}): Promise<void> {
-  await page.goto(`${path}${path.includes('?') ? '&' : '?'}${new URLSearchParams({ now: DEFAULT_NOW, ...parameters })}`);
+export async function launchApp(
+  page: Page,
+  path = '/',
+  parameters: Record<string, string> = {},
+): Promise<void> {
+  await page.goto(
+    `${path}${path.includes('?') ? '&' : '?'}${new URLSearchParams({ now: DEFAULT_NOW, ...parameters })}`,
+  );
   await page.getByRole('button').first().waitFor({ timeout: START_TIMEOUT_MS });
 }
 
 /** A string matches the whole accessible name. */
-export function getControl(page: Page, role: Parameters<Page['getByRole']>[0], name: string | RegExp): Locator {
+export function getControl(
+  page: Page,
+  role: Parameters<Page['getByRole']>[0],
+  name: string | RegExp,
+): Locator {
   return page.getByRole(role, { name, exact: true });
 }
 

@@ -2,8 +2,8 @@ import path from 'node:path';
 
 import { chromium } from '@playwright/test';
 
-import { buildLandscapeSvg } from '../src/lib/landscape';
 import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
+import { buildLandscapeSvg } from '../src/lib/landscape';
 
 const CANVAS_SIZE = 1024;
 const ARCH_ASPECT_RATIO = 1.19;
@@ -34,7 +34,9 @@ async function buildIcons(): Promise<void> {
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   const page = await browser.newPage({ viewport: { width: CANVAS_SIZE, height: CANVAS_SIZE } });
   for (const { fileName, background = 'transparent', content } of ICONS) {
-    await page.setContent(`<body style="display: grid; place-items: center; height: 100vh; margin: 0; background: ${background}">${content}</body>`);
+    await page.setContent(
+      `<body style="display: grid; place-items: center; height: 100vh; margin: 0; background: ${background}">${content}</body>`,
+    );
     await page.screenshot({ path: path.join(__dirname, '../assets/images', fileName), omitBackground: true });
   }
   await browser.close();

@@ -1,7 +1,7 @@
+import { createFakeServices } from './fakes/fake-services';
 import { importTranslation } from '../src/core/bible/translation-import';
 import { startApp } from '../src/core/startup/start-app';
 import { createWriteContext } from '../src/core/time/write-context';
-import { createFakeServices } from './fakes/fake-services';
 
 /**
  * Starts the app's core on a fake device, without screens. `translationId` imports that translation.

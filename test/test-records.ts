@@ -20,19 +20,44 @@ export async function addHabit(app, { checkDates = [], ...values } = {}) {
 }
 
 export function addGoal(app, { target = 10, current = 0, ...values } = {}) {
-  const amounts = { targetThousandths: Math.round(target * 1000), currentThousandths: Math.round(current * 1000) };
-  return app.write(saveGoal, { title: 'Read books', description: '', unit: '', dueDate: null, projectId: null, ...amounts, ...values });
+  const amounts = {
+    targetThousandths: Math.round(target * 1000),
+    currentThousandths: Math.round(current * 1000),
+  };
+  return app.write(saveGoal, {
+    title: 'Read books',
+    description: '',
+    unit: '',
+    dueDate: null,
+    projectId: null,
+    ...amounts,
+    ...values,
+  });
 }
 
 export async function addChecklist(app, { openTexts = [], doneTexts = [], ...values } = {}) {
   const items = [...doneTexts, ...openTexts].map((text) => ({ id: app.createId(), text }));
-  const checklistId = await app.write(saveChecklist, { title: 'Routine', recurrence: 'none', projectId: null, items, ...values });
-  for (const { id } of items.slice(0, doneTexts.length)) await app.write(setChecklistItemDone, { id, isDone: true });
+  const checklistId = await app.write(saveChecklist, {
+    title: 'Routine',
+    recurrence: 'none',
+    projectId: null,
+    items,
+    ...values,
+  });
+  for (const { id } of items.slice(0, doneTexts.length))
+    await app.write(setChecklistItemDone, { id, isDone: true });
   return checklistId;
 }
 
 export function addDeadline(app, values = {}) {
-  return app.write(saveDeadline, { title: 'Send the rota', due: { date: '2027-01-15', time: '17:00' }, notes: '', reminderMinutes: null, projectId: null, ...values });
+  return app.write(saveDeadline, {
+    title: 'Send the rota',
+    due: { date: '2027-01-15', time: '17:00' },
+    notes: '',
+    reminderMinutes: null,
+    projectId: null,
+    ...values,
+  });
 }
 
 export function addJournalEntry(app, values = {}) {

@@ -1,9 +1,9 @@
+import { insertHistorySample } from './history-sample';
+import { insertTypicalSample } from './typical-sample';
 import { importTranslation } from '../../src/core/bible/translation-import';
 import { startApp } from '../../src/core/startup/start-app';
 import { createWriteContext } from '../../src/core/time/write-context';
 import type { Services } from '../../src/services/services';
-import { insertHistorySample } from './history-sample';
-import { insertTypicalSample } from './typical-sample';
 
 /** Fills the database and skips onboarding. After onboarding the database is the user's, and is left alone. */
 export async function loadSampleData(services: Services, sampleName: 'typical' | 'ten-years'): Promise<void> {

@@ -4,7 +4,11 @@ import { addDays } from '../../src/lib/local-date';
 import { type LocalTime, toInstant } from '../../src/lib/time-zone';
 
 /** Returns the context of a write that happened `dayOffset` days from today. */
-export function shiftContext(context: WriteContext, dayOffset: number, time: LocalTime = '07:10'): WriteContext {
+export function shiftContext(
+  context: WriteContext,
+  dayOffset: number,
+  time: LocalTime = '07:10',
+): WriteContext {
   const today = addDays(context.today, dayOffset);
   return { ...context, today, time, now: toInstant({ date: today, time }, context.timeZone) };
 }

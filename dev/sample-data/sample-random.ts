@@ -48,7 +48,9 @@ export function createSampleRandom(seed: number): SampleRandom {
   }
 
   const writeProse = (sentenceCount: number): string =>
-    Array.from({ length: sentenceCount }, (_, index) => writeSentence() + (index % 5 === 4 ? '\n\n' : ' ')).join('').trim();
+    Array.from({ length: sentenceCount }, (_, index) => writeSentence() + (index % 5 === 4 ? '\n\n' : ' '))
+      .join('')
+      .trim();
 
   return { pickIndex, pickItem, pickVerseId, writeProse };
 }

@@ -1,5 +1,5 @@
-import type { AuthenticationService } from '../../src/services/authentication-service';
 import { browserDialogs } from './browser-dialogs';
+import type { AuthenticationService } from '../../src/services/authentication-service';
 
 export const browserAuthentication: AuthenticationService = {
   hasPasscode: async () => true,

@@ -1,5 +1,13 @@
-import { enterText, getControl, launchApp, openTab, pressButton, scrollDown, test } from '../../e2e/preview-page';
 import { captureScreen } from './capture';
+import {
+  enterText,
+  getControl,
+  launchApp,
+  openTab,
+  pressButton,
+  scrollDown,
+  test,
+} from '../../e2e/preview-page';
 
 test('books and verse actions', async ({ page }) => {
   await launchApp(page, '/bible', { sampleData: 'typical' });

@@ -19,7 +19,10 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   await applyVariant(page, VARIANTS[0]);
 }
 
-async function applyVariant(page: Page, { colorScheme, width, height, fontScale }: (typeof VARIANTS)[number]): Promise<void> {
+async function applyVariant(
+  page: Page,
+  { colorScheme, width, height, fontScale }: (typeof VARIANTS)[number],
+): Promise<void> {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize({ width, height });
   if (fontScale !== 1) await page.waitForTimeout(SETTLE_DELAY_MS);
@@ -37,14 +40,18 @@ function scaleText(fontScale: number): void {
   document.getElementById('font-scale')?.remove();
   if (fontScale === 1) return;
 
-  const rules = [...document.querySelectorAll<HTMLElement>('#root :is([dir], span, input, textarea)')].map((element, index) => {
-    // react-native-web keeps that prop out of the DOM, so it is read from React's tree.
-    let fiber: Fiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
-    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
-    const scale = Math.min(fontScale, fiber?.memoizedProps?.maxFontSizeMultiplier ?? fontScale);
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    element.dataset.textIndex = String(index);
-    return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`;
-  });
-  document.head.append(Object.assign(document.createElement('style'), { id: 'font-scale', textContent: rules.join('\n') }));
+  const rules = [...document.querySelectorAll<HTMLElement>('#root :is([dir], span, input, textarea)')].map(
+    (element, index) => {
+      // react-native-web keeps that prop out of the DOM, so it is read from React's tree.
+      let fiber: Fiber | null = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];
+      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+      const scale = Math.min(fontScale, fiber?.memoizedProps?.maxFontSizeMultiplier ?? fontScale);
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      element.dataset.textIndex = String(index);
+      return `[data-text-index="${index}"] { font-size: calc(${fontSize} * ${scale}) !important; line-height: calc(${lineHeight} * ${scale}) !important }`;
+    },
+  );
+  document.head.append(
+    Object.assign(document.createElement('style'), { id: 'font-scale', textContent: rules.join('\n') }),
+  );
 }

@@ -1,7 +1,7 @@
 import type { Route } from '@playwright/test';
 
-import { getControl, launchApp, openTab, pressButton, test } from '../../e2e/preview-page';
 import { captureScreen } from './capture';
+import { getControl, launchApp, openTab, pressButton, test } from '../../e2e/preview-page';
 
 test('onboarding', async ({ page }) => {
   await launchApp(page);

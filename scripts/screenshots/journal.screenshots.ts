@@ -1,5 +1,5 @@
-import { launchApp, pressButton, test } from '../../e2e/preview-page';
 import { captureScreen } from './capture';
+import { launchApp, pressButton, test } from '../../e2e/preview-page';
 
 test('journal', async ({ page }) => {
   await launchApp(page, '/journal', { sampleData: 'typical' });

@@ -1,5 +1,5 @@
-import { getControl, launchApp, openTab, pressButton, scrollDown, test } from '../../e2e/preview-page';
 import { captureScreen } from './capture';
+import { getControl, launchApp, openTab, pressButton, scrollDown, test } from '../../e2e/preview-page';
 
 const SEGMENTS = [
   { noun: 'goal', itemName: /^Memorise Romans 8/ },
@@ -57,7 +57,10 @@ test('dashboard', async ({ page }) => {
   await captureScreen(page, 'dashboard');
   await scrollDown(page, 2000);
   await captureScreen(page, 'dashboard-end');
-  for (const [period, time] of [['evening', '18:30'], ['night', '22:30']]) {
+  for (const [period, time] of [
+    ['evening', '18:30'],
+    ['night', '22:30'],
+  ]) {
     await launchApp(page, '/', { now: `2027-01-13T${time}:00-05:00` });
     await captureScreen(page, `dashboard-${period}`);
   }

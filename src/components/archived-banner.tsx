@@ -4,5 +4,11 @@ import type { ReactNode } from 'react';
 import { Banner } from '../ui/banner';
 
 export function ArchivedBanner({ noun, onRestore }: { noun: string; onRestore: () => void }): ReactNode {
-  return <Banner icon={Archive} message={`This ${noun} is archived.`} action={{ label: `Restore ${noun}`, onPress: onRestore }} />;
+  return (
+    <Banner
+      icon={Archive}
+      message={`This ${noun} is archived.`}
+      action={{ label: `Restore ${noun}`, onPress: onRestore }}
+    />
+  );
 }

@@ -1,9 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactNode } from 'react';
 
+import { goBack } from './navigation';
 import { IconButton } from '../ui/icon-button';
 import { TopBar } from '../ui/top-bar';
-import { goBack } from './navigation';
 
 /** The top bar of a pushed screen. */
 export function BackBar({ actions }: { actions?: ReactNode }): ReactNode {

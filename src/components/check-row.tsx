@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Checkbox } from './checkbox';
 import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import { Checkbox } from './checkbox';
 
 interface CheckRowProps {
   title: string;
@@ -17,7 +17,14 @@ interface CheckRowProps {
 }
 
 /** A row whose checkbox toggles in place and whose title opens the item. */
-export function CheckRow({ title, isChecked, caption, trailing, onChange, onOpen }: CheckRowProps): ReactNode {
+export function CheckRow({
+  title,
+  isChecked,
+  caption,
+  trailing,
+  onChange,
+  onOpen,
+}: CheckRowProps): ReactNode {
   return (
     <Row>
       <Checkbox label={title} isChecked={isChecked} onChange={onChange} />
@@ -33,5 +40,13 @@ export function CheckRow({ title, isChecked, caption, trailing, onChange, onOpen
 }
 
 const styles = StyleSheet.create({
-  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minHeight: 56, paddingVertical: 10, paddingRight: spacing.lg },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: 56,
+    paddingVertical: 10,
+    paddingRight: spacing.lg,
+  },
 });

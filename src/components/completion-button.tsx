@@ -14,7 +14,12 @@ interface CompletionButtonProps {
 }
 
 /** The main action at the foot of a detail screen, which marks the item as done or undoes that. */
-export function CompletionButton({ isDone, openLabel, doneLabel, onChange }: CompletionButtonProps): ReactNode {
+export function CompletionButton({
+  isDone,
+  openLabel,
+  doneLabel,
+  onChange,
+}: CompletionButtonProps): ReactNode {
   const { playHaptic } = useServices();
   return (
     <View style={screenStyles.footer}>
@@ -24,7 +29,10 @@ export function CompletionButton({ isDone, openLabel, doneLabel, onChange }: Com
         variant={isDone ? 'tonal' : 'primary'}
         icon={isDone ? Check : undefined}
         label={isDone ? doneLabel : openLabel}
-        onPress={() => { playHaptic(); onChange(!isDone); }}
+        onPress={() => {
+          playHaptic();
+          onChange(!isDone);
+        }}
       />
     </View>
   );

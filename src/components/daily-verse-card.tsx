@@ -34,19 +34,38 @@ export function DailyVerseCard({ verse }: { verse: Verse }): ReactNode {
     <View style={styles.card}>
       <LandscapeBackground period={getDayPeriod(time)} hillHeight={HILL_HEIGHT} />
       <Touchable style={styles.body} onPress={openVerse}>
-        <Text variant="overline" color="onIllustration">Verse of the day</Text>
-        <Text variant={hasText ? 'scripture' : 'display'} color="onIllustration" style={hasText && styles.verseText}>
+        <Text variant="overline" color="onIllustration">
+          Verse of the day
+        </Text>
+        <Text
+          variant={hasText ? 'scripture' : 'display'}
+          color="onIllustration"
+          style={hasText && styles.verseText}
+        >
           {verse.text ?? label}
         </Text>
       </Touchable>
       <Row style={styles.footer}>
         <Touchable style={styles.citation} onPress={openVerse}>
-          <Text variant="label" weight="semibold" color="onIllustration" isCompact>{hasText ? citation : 'Add a Bible to read it'}</Text>
+          <Text variant="label" weight="semibold" color="onIllustration" isCompact>
+            {hasText ? citation : 'Add a Bible to read it'}
+          </Text>
         </Touchable>
         {hasText && (
           <>
-            <IconButton icon={Pin} label={isPinned ? 'Unpin today’s verse' : 'Pin today’s verse'} variant="onIllustration" isFilled={isPinned} onPress={togglePin} />
-            <IconButton icon={Share} label="Share today’s verse" variant="onIllustration" onPress={shareVerses} />
+            <IconButton
+              icon={Pin}
+              label={isPinned ? 'Unpin today’s verse' : 'Pin today’s verse'}
+              variant="onIllustration"
+              isFilled={isPinned}
+              onPress={togglePin}
+            />
+            <IconButton
+              icon={Share}
+              label="Share today’s verse"
+              variant="onIllustration"
+              onPress={shareVerses}
+            />
           </>
         )}
       </Row>

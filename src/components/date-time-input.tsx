@@ -7,5 +7,12 @@ import type { DateTimePickerProps } from '../services/date-time-picker';
 export function DateTimeInput(props: Omit<DateTimePickerProps, 'formattedValue'>): ReactNode {
   const { DateTimePicker } = useServices();
   const { formatDate, formatTime } = useFormatter();
-  return <DateTimePicker {...props} formattedValue={props.mode === 'date' ? formatDate(props.value, 'shortMonthDayYear') : formatTime(props.value)} />;
+  return (
+    <DateTimePicker
+      {...props}
+      formattedValue={
+        props.mode === 'date' ? formatDate(props.value, 'shortMonthDayYear') : formatTime(props.value)
+      }
+    />
+  );
 }

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BackBar } from './back-bar';
 import { Screen, ScreenScrollView } from '../ui/screen';
 import { Column } from '../ui/stack';
 import { Text } from '../ui/text';
 import { spacing } from '../ui/tokens';
-import { BackBar } from './back-bar';
 
 const MAX_DISPLAY_TITLE_LENGTH = 48;
 
 interface ScreenTitleProps {
   title: string;
   subtitle?: ReactNode;
-/** The user's own longer text about the item. */
-description?: string;
+  /** The user's own longer text about the item. */
+  description?: string;
 }
 
 export function ScreenTitle({ title, subtitle, description = '' }: ScreenTitleProps): ReactNode {
@@ -29,7 +29,12 @@ export function ScreenTitle({ title, subtitle, description = '' }: ScreenTitlePr
       ) : (
         subtitle
       )}
-    {description !== '' && <Text variant="excerpt" selectable style={styles.description}>{description}</Text>}</Column>
+      {description !== '' && (
+        <Text variant="excerpt" selectable style={styles.description}>
+          {description}
+        </Text>
+      )}
+    </Column>
   );
 }
 
@@ -55,5 +60,6 @@ export function DetailScreen({ actions, footer, children, ...titleProps }: Detai
 }
 
 const styles = StyleSheet.create({
-  title: { paddingHorizontal: spacing.xs }, description: { paddingTop: spacing.sm },
+  title: { paddingHorizontal: spacing.xs },
+  description: { paddingTop: spacing.sm },
 });

@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 
+import { goBack } from './navigation';
 import type { WriteContext } from '../core/time/write-context';
 import type { Connection } from '../db/database';
 import { useDatabaseMutation } from '../hooks/use-database-mutation';
@@ -12,7 +13,6 @@ import { Screen } from '../ui/screen';
 import { Text } from '../ui/text';
 import { ToastHost } from '../ui/toast';
 import { TopBar } from '../ui/top-bar';
-import { goBack } from './navigation';
 
 interface FormScreenProps<Input extends FieldValues, Output> {
   title: string;
@@ -23,9 +23,18 @@ interface FormScreenProps<Input extends FieldValues, Output> {
 }
 
 /** A modal form. It validates and saves once, stays open after a failure, and asks before discarding. */
-export function FormScreen<Input extends FieldValues, Output>({ title, saveLabel = 'Save', form, save, children }: FormScreenProps<Input, Output>): ReactNode {
+export function FormScreen<Input extends FieldValues, Output>({
+  title,
+  saveLabel = 'Save',
+  form,
+  save,
+  children,
+}: FormScreenProps<Input, Output>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
-  const disableGuard = useDiscardGuard(isDirty, { title: 'Discard your changes?', message: 'They haven’t been saved.' });
+  const disableGuard = useDiscardGuard(isDirty, {
+    title: 'Discard your changes?',
+    message: 'They haven’t been saved.',
+  });
   // A ref, because a second tap can arrive before the next render.
   const isSavingRef = useRef(false);
   const { mutate } = useDatabaseMutation(save, {
@@ -43,9 +52,13 @@ export function FormScreen<Input extends FieldValues, Output>({ title, saveLabel
 
   return (
     <Screen omittedInset={Platform.OS === 'ios' ? 'top' : undefined}>
-      <TopBar actions={<Button size="small" label={saveLabel} onPress={() => form.handleSubmit(saveOnce)()} />}>
+      <TopBar
+        actions={<Button size="small" label={saveLabel} onPress={() => form.handleSubmit(saveOnce)()} />}
+      >
         <Button size="small" variant="plain" label="Cancel" onPress={goBack} style={styles.cancelButton} />
-        <Text variant="heading" role="heading" align="center" isCompact style={styles.title}>{title}</Text>
+        <Text variant="heading" role="heading" align="center" isCompact style={styles.title}>
+          {title}
+        </Text>
       </TopBar>
       <KeyboardScrollView>
         <FormProvider {...form}>{children}</FormProvider>

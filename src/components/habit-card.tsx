@@ -3,6 +3,9 @@ import Moon from 'lucide-react-native/icons/moon';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HabitDayTarget } from './habit-day-target';
+import { ItemCaption } from './item-caption';
+import { StreakLabel } from './streak-label';
 import type { Habit } from '../core/habits/habit-repository';
 import type { HabitSummary } from '../core/habits/habit-summaries';
 import { getItemPath } from '../core/links/routes';
@@ -16,9 +19,6 @@ import { Column, Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import { HabitDayTarget } from './habit-day-target';
-import { ItemCaption } from './item-caption';
-import { StreakLabel } from './streak-label';
 
 export const WEEK_STRIP_DAY_COUNT = 7;
 
@@ -32,8 +32,12 @@ export const HabitCard = memo(function HabitCard({ habit }: { habit: HabitSummar
           <HabitCaption habit={habit} />
         </Column>
         <Column align="flex-end" gap="xs">
-          {!habit.isArchived && <StreakLabel streak={habit.currentStreak} text={formatCount(habit.currentStreak, 'day')} />}
-          <Text variant="caption" color="textSecondary" isCompact>Best {formatNumber(habit.bestStreak)}</Text>
+          {!habit.isArchived && (
+            <StreakLabel streak={habit.currentStreak} text={formatCount(habit.currentStreak, 'day')} />
+          )}
+          <Text variant="caption" color="textSecondary" isCompact>
+            Best {formatNumber(habit.bestStreak)}
+          </Text>
         </Column>
       </Touchable>
       {!habit.isArchived && <WeekStrip habit={habit} />}
@@ -44,7 +48,13 @@ export const HabitCard = memo(function HabitCard({ habit }: { habit: HabitSummar
 export function HabitCaption({ habit, variant }: { habit: Habit; variant?: 'label' }): ReactNode {
   const { formatTime } = useFormatter();
   const weekdaysLabel = useWeekdaysLabel(habit.weekdays);
-  return <ItemCaption variant={variant} parts={[weekdaysLabel, habit.reminderTime && formatTime(habit.reminderTime)]} projectId={habit.projectId} />;
+  return (
+    <ItemCaption
+      variant={variant}
+      parts={[weekdaysLabel, habit.reminderTime && formatTime(habit.reminderTime)]}
+      projectId={habit.projectId}
+    />
+  );
 }
 
 function WeekStrip({ habit }: { habit: HabitSummary }): ReactNode {
@@ -55,8 +65,15 @@ function WeekStrip({ habit }: { habit: HabitSummary }): ReactNode {
         const openStyle = day === habit.recentDays.at(-1) ? 'ring' : 'muted';
         return (
           <HabitDayTarget key={day.date} habit={habit} day={day} style={dayCellStyle}>
-            <DayCircle isFilled={day.status === 'checked'} emptyStyle={day.status === 'unscheduled' ? 'none' : openStyle}>
-              {day.status === 'skipped' ? <Icon icon={Moon} color="accent" size={16} /> : formatWeekday(getWeekday(day.date), 'narrow')}
+            <DayCircle
+              isFilled={day.status === 'checked'}
+              emptyStyle={day.status === 'unscheduled' ? 'none' : openStyle}
+            >
+              {day.status === 'skipped' ? (
+                <Icon icon={Moon} color="accent" size={16} />
+              ) : (
+                formatWeekday(getWeekday(day.date), 'narrow')
+              )}
             </DayCircle>
           </HabitDayTarget>
         );

@@ -26,13 +26,23 @@ export function ItemActions({ editPath, menuActions }: ItemActionsProps): ReactN
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <>
-      {editPath !== undefined && <Button size="small" variant="muted" label="Edit" onPress={() => router.navigate(editPath)} />}
+      {editPath !== undefined && (
+        <Button size="small" variant="muted" label="Edit" onPress={() => router.navigate(editPath)} />
+      )}
       <IconButton icon={Ellipsis} label="More" onPress={() => setIsMenuOpen(true)} />
       {isMenuOpen && (
         <Sheet title="More" onClose={() => setIsMenuOpen(false)}>
           <CardList>
             {menuActions.map(({ onPress, ...action }) => (
-              <ListRow key={action.title} {...action} trailing={null} onPress={() => { setIsMenuOpen(false); onPress(); }} />
+              <ListRow
+                key={action.title}
+                {...action}
+                trailing={null}
+                onPress={() => {
+                  setIsMenuOpen(false);
+                  onPress();
+                }}
+              />
             ))}
           </CardList>
         </Sheet>

@@ -23,11 +23,28 @@ export function ItemCaption({ parts, projectId, variant = 'caption', isAlert }: 
   if (text === '' && !project) return null;
   return (
     <Row wrap style={styles.caption}>
-      {text !== '' && <Text variant={variant} weight={isAlert ? 'medium' : 'regular'} color={isAlert ? 'danger' : 'textSecondary'} style={styles.shrinking}>{text}</Text>}
+      {text !== '' && (
+        <Text
+          variant={variant}
+          weight={isAlert ? 'medium' : 'regular'}
+          color={isAlert ? 'danger' : 'textSecondary'}
+          style={styles.shrinking}
+        >
+          {text}
+        </Text>
+      )}
       {project && (
         <Row gap="xs" style={styles.shrinking}>
           <ColorDot color={project.colour} />
-          <Text variant={variant} weight="regular" color="textSecondary" numberOfLines={1} style={styles.shrinking}>{project.name}</Text>
+          <Text
+            variant={variant}
+            weight="regular"
+            color="textSecondary"
+            numberOfLines={1}
+            style={styles.shrinking}
+          >
+            {project.name}
+          </Text>
         </Row>
       )}
     </Row>

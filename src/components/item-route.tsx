@@ -2,10 +2,10 @@ import type { QueryKey } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
+import { NotFoundScreen } from './not-found-screen';
 import { findProject } from '../core/projects/project-repository';
 import type { Connection } from '../db/database';
 import { useDatabaseQuery } from '../hooks/use-database-query';
-import { NotFoundScreen } from './not-found-screen';
 
 interface ItemQuery<Item> {
   /** Names the kind of item in the not-found state. */
@@ -24,9 +24,16 @@ interface ItemRouteProps<Item> extends ItemQuery<Item> {
 }
 
 /** Renders `children` with the item that the route's `id` names. */
-export function ItemRoute<Item extends { id: string }>({ noun, find, queryKey = [], children }: ItemRouteProps<Item>): ReactNode {
+export function ItemRoute<Item extends { id: string }>({
+  noun,
+  find,
+  queryKey = [],
+  children,
+}: ItemRouteProps<Item>): ReactNode {
   const { id = '' } = useLocalSearchParams<{ id?: string }>();
-  const item = useDatabaseQuery(['item', noun, id, ...queryKey], (connection) => find(connection, id), { keepsPreviousData: true });
+  const item = useDatabaseQuery(['item', noun, id, ...queryKey], (connection) => find(connection, id), {
+    keepsPreviousData: true,
+  });
   if (item === null) return <ItemNotFoundScreen noun={noun} />;
   return item && <Fragment key={item.id}>{children(item)}</Fragment>;
 }
@@ -43,5 +50,9 @@ export function FormRoute<Item>({ noun, find, children }: FormRouteProps<Item>):
     project: projectId === undefined ? null : await findProject(connection, projectId),
   }));
   if (!result) return null;
-  return result.item === null ? <ItemNotFoundScreen noun={noun} /> : children(result.item, result.project?.id ?? null);
+  return result.item === null ? (
+    <ItemNotFoundScreen noun={noun} />
+  ) : (
+    children(result.item, result.project?.id ?? null)
+  );
 }

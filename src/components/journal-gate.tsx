@@ -1,17 +1,21 @@
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
 
+import { BackBar } from './back-bar';
 import { useJournalLock } from '../hooks/use-journal-lock';
 import { EmptyState } from '../ui/empty-state';
 import { Screen, ScreenScrollView } from '../ui/screen';
-import { BackBar } from './back-bar';
 
 /** The body of a screen while the journal is locked. */
 export function LockedState(): ReactNode {
   const { unlock } = useJournalLock();
   return (
     <ScreenScrollView>
-      <EmptyState period="night" title="Your journal is locked." action={{ label: 'Unlock', icon: LockOpen, onPress: () => unlock() }} />
+      <EmptyState
+        period="night"
+        title="Your journal is locked."
+        action={{ label: 'Unlock', icon: LockOpen, onPress: () => unlock() }}
+      />
     </ScreenScrollView>
   );
 }

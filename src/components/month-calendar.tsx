@@ -6,7 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '../hooks/use-current-time';
 import { useFormatter } from '../hooks/use-formatter';
 import { useSettings } from '../hooks/use-settings';
-import { getDayOfMonth, getStartOfMonth, listWeekdays, listWeeks, addDays, type LocalDate } from '../lib/local-date';
+import {
+  getDayOfMonth,
+  getStartOfMonth,
+  listWeekdays,
+  listWeeks,
+  addDays,
+  type LocalDate,
+} from '../lib/local-date';
 import { Card } from '../ui/card';
 import { ColorDot } from '../ui/color-dot';
 import { dayCellStyle, DayCircle } from '../ui/day-circle';
@@ -29,14 +36,21 @@ interface MonthCalendarProps {
   /** The first day of the month shown. */
   month: LocalDate;
   selectedDate?: LocalDate;
-/** Always draws six weeks, so that the month buttons stay in place in a sheet. */
-hasFixedHeight?: boolean;
+  /** Always draws six weeks, so that the month buttons stay in place in a sheet. */
+  hasFixedHeight?: boolean;
   getMarker: (date: LocalDate) => DayMarker | undefined;
   onChangeMonth: (month: LocalDate) => void;
   onSelectDate: (date: LocalDate) => void;
 }
 
-export function MonthCalendar({ month, selectedDate, hasFixedHeight, getMarker, onChangeMonth, onSelectDate }: MonthCalendarProps): ReactNode {
+export function MonthCalendar({
+  month,
+  selectedDate,
+  hasFixedHeight,
+  getMarker,
+  onChangeMonth,
+  onSelectDate,
+}: MonthCalendarProps): ReactNode {
   const { formatDate, formatWeekday } = useFormatter();
   const weekStart = useSettings()?.weekStart;
   const nextMonth = getStartOfMonth(month, 1);
@@ -45,26 +59,55 @@ export function MonthCalendar({ month, selectedDate, hasFixedHeight, getMarker, 
   return (
     <Card style={styles.card}>
       <Row>
-        <Text variant="heading" role="heading" aria-live="polite" isCompact style={styles.title}>{formatDate(month, 'monthYear')}</Text>
-        <IconButton icon={ChevronLeft} label="Previous month" variant="plain" onPress={() => onChangeMonth(getStartOfMonth(month, -1))} />
-        <IconButton icon={ChevronRight} label="Next month" variant="plain" onPress={() => onChangeMonth(nextMonth)} />
+        <Text variant="heading" role="heading" aria-live="polite" isCompact style={styles.title}>
+          {formatDate(month, 'monthYear')}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous month"
+          variant="plain"
+          onPress={() => onChangeMonth(getStartOfMonth(month, -1))}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next month"
+          variant="plain"
+          onPress={() => onChangeMonth(nextMonth)}
+        />
       </Row>
       <Row aria-hidden>
         {listWeekdays(weekStart).map((weekday) => (
-          <Text key={weekday} variant="caption" color="textSecondary" align="center" isCompact style={styles.weekday}>{formatWeekday(weekday, 'narrow')}</Text>
+          <Text
+            key={weekday}
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            isCompact
+            style={styles.weekday}
+          >
+            {formatWeekday(weekday, 'narrow')}
+          </Text>
         ))}
       </Row>
-      {listWeeks(month, hasFixedHeight ? addDays(month, 5 * 7) : addDays(nextMonth, -1), weekStart).map((week) => (
-        <Row key={week[0]}>
-          {week.map((date) =>
-            date >= month && date < nextMonth ? (
-              <CalendarDay key={date} date={date} marker={getMarker(date)} isSelected={date === selectedDate} onPress={() => onSelectDate(date)} />
-            ) : (
-              <View key={date} style={dayCellStyle} />
-            ),
-          )}
-        </Row>
-      ))}
+      {listWeeks(month, hasFixedHeight ? addDays(month, 5 * 7) : addDays(nextMonth, -1), weekStart).map(
+        (week) => (
+          <Row key={week[0]}>
+            {week.map((date) =>
+              date >= month && date < nextMonth ? (
+                <CalendarDay
+                  key={date}
+                  date={date}
+                  marker={getMarker(date)}
+                  isSelected={date === selectedDate}
+                  onPress={() => onSelectDate(date)}
+                />
+              ) : (
+                <View key={date} style={dayCellStyle} />
+              ),
+            )}
+          </Row>
+        ),
+      )}
     </Card>
   );
 }
@@ -80,13 +123,24 @@ function CalendarDay({ date, marker, isSelected, onPress }: CalendarDayProps): R
   const colors = useColors();
   const { formatDate } = useFormatter();
   const isToday = useToday() === date;
-  const label = [isToday && 'Today', formatDate(date, 'weekdayMonthDay'), marker?.description].filter(Boolean).join(', ');
+  const label = [isToday && 'Today', formatDate(date, 'weekdayMonthDay'), marker?.description]
+    .filter(Boolean)
+    .join(', ');
 
   return (
-    <Touchable aria-label={label} accessibilityState={{ selected: isSelected }} onPress={onPress} style={dayCellStyle}>
-      <DayCircle isFilled={isSelected} emptyStyle={isToday ? 'ring' : 'none'} emptyTextColor="text">{getDayOfMonth(date)}</DayCircle>
+    <Touchable
+      aria-label={label}
+      accessibilityState={{ selected: isSelected }}
+      onPress={onPress}
+      style={dayCellStyle}
+    >
+      <DayCircle isFilled={isSelected} emptyStyle={isToday ? 'ring' : 'none'} emptyTextColor="text">
+        {getDayOfMonth(date)}
+      </DayCircle>
       <Row style={styles.dots}>
-        {marker?.dotColors.slice(0, MAX_DOT_COUNT).map((color, index) => <ColorDot key={index} diameter={4.5} color={isSelected ? colors.onPrimary : color} />)}
+        {marker?.dotColors.slice(0, MAX_DOT_COUNT).map((color, index) => (
+          <ColorDot key={index} diameter={4.5} color={isSelected ? colors.onPrimary : color} />
+        ))}
       </Row>
     </Touchable>
   );

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { EmptyState } from '../ui/empty-state';
-import { Screen, ScreenScrollView } from '../ui/screen';
 import { BackBar } from './back-bar';
 import { goBack } from './navigation';
+import { EmptyState } from '../ui/empty-state';
+import { Screen, ScreenScrollView } from '../ui/screen';
 
 interface NotFoundScreenProps {
   title?: string;

@@ -13,12 +13,19 @@ export function toProjectOption({ id, name, colour }: Project): ChipOption<strin
 /** Edits the `projectId` of the enclosing form. It is hidden while there are no projects. */
 export function ProjectField(): ReactNode {
   const { field, formState } = useController<{ projectId: string | null }>({ name: 'projectId' });
-  const projects = useProjects()?.filter(({ id, isArchived }) => !isArchived || id === formState.defaultValues?.projectId);
+  const projects = useProjects()?.filter(
+    ({ id, isArchived }) => !isArchived || id === formState.defaultValues?.projectId,
+  );
 
   if (!projects?.length) return null;
   return (
     <Field label="Project">
-      <ChipGroup label="Project" options={[{ value: null, label: 'None' }, ...projects.map(toProjectOption)]} value={field.value} onChange={field.onChange} />
+      <ChipGroup
+        label="Project"
+        options={[{ value: null, label: 'None' }, ...projects.map(toProjectOption)]}
+        value={field.value}
+        onChange={field.onChange}
+      />
     </Field>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CheckTarget } from './checkbox';
 import { useFormatter } from '../hooks/use-formatter';
 import { useSettings } from '../hooks/use-settings';
 import { ALL_WEEKDAYS, listWeekdays, type Weekday } from '../lib/local-date';
@@ -10,7 +11,6 @@ import { Field } from '../ui/field';
 import { SegmentedControl } from '../ui/segmented-control';
 import { Row } from '../ui/stack';
 import { spacing } from '../ui/tokens';
-import { CheckTarget } from './checkbox';
 
 const MODE_OPTIONS = [
   { value: 'daily', label: 'Every day' },
@@ -27,7 +27,9 @@ interface ScheduleFieldProps {
 export function ScheduleField({ label, weekdays, error, onChange }: ScheduleFieldProps): ReactNode {
   const { formatWeekday } = useFormatter();
   const settings = useSettings();
-  const [mode, setMode] = useState<'daily' | 'chosen'>(weekdays.length === ALL_WEEKDAYS.length ? 'daily' : 'chosen');
+  const [mode, setMode] = useState<'daily' | 'chosen'>(
+    weekdays.length === ALL_WEEKDAYS.length ? 'daily' : 'chosen',
+  );
   // Kept while "Every day" is selected, so that switching back restores the choice.
   const [chosenWeekdays, setChosenWeekdays] = useState(mode === 'chosen' ? weekdays : []);
 
@@ -37,7 +39,9 @@ export function ScheduleField({ label, weekdays, error, onChange }: ScheduleFiel
   }
 
   function setWeekdayChosen(changedWeekday: Weekday, isChosen: boolean): void {
-    const nextWeekdays = ALL_WEEKDAYS.filter((weekday) => (weekday === changedWeekday ? isChosen : weekdays.includes(weekday)));
+    const nextWeekdays = ALL_WEEKDAYS.filter((weekday) =>
+      weekday === changedWeekday ? isChosen : weekdays.includes(weekday),
+    );
     setChosenWeekdays(nextWeekdays);
     onChange(nextWeekdays);
   }
@@ -49,8 +53,16 @@ export function ScheduleField({ label, weekdays, error, onChange }: ScheduleFiel
         {mode === 'chosen' && settings && (
           <Row style={styles.weekdays}>
             {listWeekdays(settings.weekStart).map((weekday) => (
-              <CheckTarget key={weekday} label={formatWeekday(weekday, 'long')} isChecked={weekdays.includes(weekday)} onChange={(isChosen) => setWeekdayChosen(weekday, isChosen)} style={dayCellStyle}>
-                <DayCircle isFilled={weekdays.includes(weekday)}>{formatWeekday(weekday, 'narrow')}</DayCircle>
+              <CheckTarget
+                key={weekday}
+                label={formatWeekday(weekday, 'long')}
+                isChecked={weekdays.includes(weekday)}
+                onChange={(isChosen) => setWeekdayChosen(weekday, isChosen)}
+                style={dayCellStyle}
+              >
+                <DayCircle isFilled={weekdays.includes(weekday)}>
+                  {formatWeekday(weekday, 'narrow')}
+                </DayCircle>
               </CheckTarget>
             ))}
           </Row>

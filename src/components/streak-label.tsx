@@ -17,9 +17,16 @@ export function StreakLabel({ streak, text }: { streak: number; text: string }):
   const color = streak > 0 ? 'accent' : 'textSecondary';
 
   return (
-    <Animated.View accessible role="img" aria-label={`Current streak: ${streak}`} style={[styles.label, pulseStyle]}>
+    <Animated.View
+      accessible
+      role="img"
+      aria-label={`Current streak: ${streak}`}
+      style={[styles.label, pulseStyle]}
+    >
       <Icon icon={Flame} color={color} size={15} strokeWidth={2} />
-      <Text variant="caption" weight="semibold" color={color} isCompact>{text}</Text>
+      <Text variant="caption" weight="semibold" color={color} isCompact>
+        {text}
+      </Text>
     </Animated.View>
   );
 }

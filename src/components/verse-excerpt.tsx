@@ -6,7 +6,11 @@ import { Text, type TextProps } from '../ui/text';
 
 /** The green line that names a verse, a passage or a date. */
 export function SourceLabel({ children }: { children: string }): ReactNode {
-  return <Text variant="caption" weight="semibold" color="primary">{children}</Text>;
+  return (
+    <Text variant="caption" weight="semibold" color="primary">
+      {children}
+    </Text>
+  );
 }
 
 export function VerseLabel({ verse }: { verse: Verse }): ReactNode {
@@ -16,7 +20,15 @@ export function VerseLabel({ verse }: { verse: Verse }): ReactNode {
 /** The text of a verse, or the notice that the translation omits it. */
 export function VerseExcerpt({ verse, ...props }: TextProps & { verse: Pick<Verse, 'text'> }): ReactNode {
   if (verse.text === null) {
-    return <Text variant="excerpt" color="textSecondary" style={{ fontStyle: 'italic' }}>{ABSENT_VERSE_TEXT}</Text>;
+    return (
+      <Text variant="excerpt" color="textSecondary" style={{ fontStyle: 'italic' }}>
+        {ABSENT_VERSE_TEXT}
+      </Text>
+    );
   }
-  return <Text variant="excerpt" {...props}>{verse.text}</Text>;
+  return (
+    <Text variant="excerpt" {...props}>
+      {verse.text}
+    </Text>
+  );
 }

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
-import { createNodeSqlDriver } from '../../test/node-sql-driver';
 import { createDatabase } from './database';
 import { NewerSchemaError } from './migrations';
+import { createNodeSqlDriver } from '../../test/node-sql-driver';
 
 function insertEntry(connection, { date = '2027-01-12', body = 'Amen' } = {}) {
   return connection

@@ -1,10 +1,10 @@
 import { CamelCasePlugin, Kysely, sql } from 'kysely';
 
-import { createEventEmitter, type Unsubscribe } from '../lib/event-emitter';
 import { createDriverDialect } from './driver-dialect';
 import { applyMigrations, readSchemaVersion } from './migrations';
 import type { SqlDriver } from './sql-driver';
 import type { Tables } from './tables';
+import { createEventEmitter, type Unsubscribe } from '../lib/event-emitter';
 
 /** What repositories receive. Table and column names are camelCase here and snake_case in SQL. */
 export type Connection = Kysely<Tables>;

@@ -1,11 +1,11 @@
-import { SEARCH_SCHEMA } from './schema/search-schema';
 import { BIBLE_SCHEMA } from './schema/bible-schema';
+import { HABIT_SCHEMA } from './schema/habit-schema';
 import { JOURNAL_SCHEMA } from './schema/journal-schema';
 import { PLANNER_SCHEMA } from './schema/planner-schema';
-import { READING_SCHEMA } from './schema/reading-schema';
-import { SETTINGS_SCHEMA } from './schema/settings-schema';
-import { HABIT_SCHEMA } from './schema/habit-schema';
 import { PRAYER_SCHEMA } from './schema/prayer-schema';
+import { READING_SCHEMA } from './schema/reading-schema';
+import { SEARCH_SCHEMA } from './schema/search-schema';
+import { SETTINGS_SCHEMA } from './schema/settings-schema';
 import type { SqlDriver } from './sql-driver';
 
 /** The script at index N upgrades a database from `user_version` N to N + 1. */
@@ -17,7 +17,9 @@ const MIGRATIONS = [
     PLANNER_SCHEMA,
     HABIT_SCHEMA,
     JOURNAL_SCHEMA,
-    PRAYER_SCHEMA, SEARCH_SCHEMA].join(''),
+    PRAYER_SCHEMA,
+    SEARCH_SCHEMA,
+  ].join(''),
 ];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;

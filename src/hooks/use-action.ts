@@ -6,8 +6,8 @@ export interface ActionOptions<Variables, Result> {
   /** The text of the error toast. */
   errorMessage: string | ((error: Error) => string);
   /** Like `onError`, it also runs when the component has unmounted in the meantime. */
-onSuccess?: (result: Result, variables: Variables) => void;
-onError?: (variables: Variables) => void;
+  onSuccess?: (result: Result, variables: Variables) => void;
+  onError?: (variables: Variables) => void;
 }
 
 /** Runs asynchronous work that the user started, and tells the user when it fails. */
@@ -18,6 +18,9 @@ export function useAction<Variables = void, Result = void>(
   return useMutation({
     mutationFn: (variables: Variables) => run(variables),
     onSuccess: (result, variables) => onSuccess?.(result, variables),
-    onError(error, variables) { showErrorToast(typeof errorMessage === 'string' ? errorMessage : errorMessage(error)); onError?.(variables); },
+    onError(error, variables) {
+      showErrorToast(typeof errorMessage === 'string' ? errorMessage : errorMessage(error));
+      onError?.(variables);
+    },
   });
 }

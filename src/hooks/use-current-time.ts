@@ -1,8 +1,8 @@
 import { createContext } from 'react';
 
+import { useRequiredContext } from './use-required-context';
 import type { CurrentTime } from '../core/time/current-time';
 import type { LocalDate } from '../lib/local-date';
-import { useRequiredContext } from './use-required-context';
 
 export const CurrentTimeContext = createContext<CurrentTime | null>(null);
 export const TodayContext = createContext<LocalDate | null>(null);

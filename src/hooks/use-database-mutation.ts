@@ -1,9 +1,9 @@
 import type { UseMutationResult } from '@tanstack/react-query';
 
-import { createWriteContext, type WriteContext } from '../core/time/write-context';
-import type { Connection } from '../db/database';
 import { type ActionOptions, useAction } from './use-action';
 import { useServices } from './use-services';
+import { createWriteContext, type WriteContext } from '../core/time/write-context';
+import type { Connection } from '../db/database';
 
 /** Runs `write` in one transaction. The commit refreshes every query, and a failure shows a toast. */
 export function useDatabaseMutation<Variables = void, Result = void>(

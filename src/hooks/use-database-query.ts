@@ -1,8 +1,8 @@
 import { keepPreviousData, type QueryKey, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import type { Connection } from '../db/database';
 import { useServices } from './use-services';
+import type { Connection } from '../db/database';
 
 interface DatabaseQueryOptions {
   /** Returns the result of the previous key until the new one has loaded. */

@@ -14,7 +14,10 @@ interface DiscardGuardOptions {
  * While `hasUnsavedChanges`, asks before any navigation removes the screen. Returns a function that
  * turns the guard off, for leaving after a save.
  */
-export function useDiscardGuard(hasUnsavedChanges: boolean, { onDiscard, ...texts }: DiscardGuardOptions): () => void {
+export function useDiscardGuard(
+  hasUnsavedChanges: boolean,
+  { onDiscard, ...texts }: DiscardGuardOptions,
+): () => void {
   const navigation = useNavigation();
   const confirm = useConfirmation();
   const isDisabledRef = useRef(false);

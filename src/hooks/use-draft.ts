@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import type { Draft } from '../core/preferences/preferences';
 import { useUpdatePreferences } from './use-preference';
 import { useServices } from './use-services';
+import type { Draft } from '../core/preferences/preferences';
 
 interface DraftStore {
   initialDraft: Draft | undefined;
@@ -18,7 +18,8 @@ export function useDraft(key: string): DraftStore {
 
   return {
     initialDraft,
-    storeDraft: (draft) => updatePreferences({ drafts: { ...preferenceStore.getPreferences().drafts, [key]: draft } }),
+    storeDraft: (draft) =>
+      updatePreferences({ drafts: { ...preferenceStore.getPreferences().drafts, [key]: draft } }),
     clearDraft() {
       const { [key]: draft, ...otherDrafts } = preferenceStore.getPreferences().drafts;
       if (draft) updatePreferences({ drafts: otherDrafts });

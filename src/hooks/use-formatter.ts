@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import type { Formatter } from '../lib/formatter';
 import { useRequiredContext } from './use-required-context';
+import type { Formatter } from '../lib/formatter';
 
 export const FormatterContext = createContext<Formatter | null>(null);
 

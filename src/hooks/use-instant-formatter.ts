@@ -1,6 +1,6 @@
-import { type Instant, toLocalDateTime } from '../lib/time-zone';
 import { useCurrentTime } from './use-current-time';
 import { useFormatter } from './use-formatter';
+import { type Instant, toLocalDateTime } from '../lib/time-zone';
 
 /** Returns a function that formats an instant as, for example, "Today, 7:10 AM". */
 export function useInstantFormatter(): (instant: Instant) => string {

@@ -1,8 +1,8 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Connection } from '../db/database';
 import { useDatabaseQuery } from './use-database-query';
+import type { Connection } from '../db/database';
 
 const PAGE_SIZE = 50;
 
@@ -12,9 +12,14 @@ export interface PagedItems<Item> {
 }
 
 /** Reads the first `limit` items of a long list, and raises `limit` as the user scrolls. */
-export function usePagedQuery<Item>(queryKey: QueryKey, read: (connection: Connection, limit: number) => Promise<Item[]>): PagedItems<Item> {
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  read: (connection: Connection, limit: number) => Promise<Item[]>,
+): PagedItems<Item> {
   const [limit, setLimit] = useState(PAGE_SIZE);
-  const items = useDatabaseQuery([...queryKey, limit], (connection) => read(connection, limit), { keepsPreviousData: true });
+  const items = useDatabaseQuery([...queryKey, limit], (connection) => read(connection, limit), {
+    keepsPreviousData: true,
+  });
   return {
     items,
     loadMore() {

@@ -1,9 +1,9 @@
 import { useSyncExternalStore } from 'react';
 
-import type { Preferences } from '../core/preferences/preferences';
 import { useAction } from './use-action';
 import { SAVE_ERROR_MESSAGE } from './use-database-mutation';
 import { useServices } from './use-services';
+import type { Preferences } from '../core/preferences/preferences';
 
 export function usePreference<Key extends keyof Preferences>(key: Key): Preferences[Key] {
   const { preferenceStore } = useServices();

@@ -6,5 +6,8 @@ export function useRouteOption<const Options extends readonly [{ value: string }
   options: Options,
 ): [option: Options[number], selectOption: (value: Options[number]['value']) => void] {
   const parameter = useLocalSearchParams()[name];
-  return [options.find(({ value }) => value === parameter) ?? options[0], (value) => router.setParams({ [name]: value })];
+  return [
+    options.find(({ value }) => value === parameter) ?? options[0],
+    (value) => router.setParams({ [name]: value }),
+  ];
 }

@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 
-import type { AppServices } from '../core/startup/start-app';
 import { useRequiredContext } from './use-required-context';
+import type { AppServices } from '../core/startup/start-app';
 
 export const ServicesContext = createContext<AppServices | null>(null);
 

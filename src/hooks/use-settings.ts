@@ -1,5 +1,5 @@
-import { getSettings, type Settings } from '../core/settings/settings-repository';
 import { useDatabaseQuery } from './use-database-query';
+import { getSettings, type Settings } from '../core/settings/settings-repository';
 
 export function useSettings(): Settings | undefined {
   return useDatabaseQuery(['settings'], getSettings);

@@ -1,8 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
-import type { ImportProgress } from '../core/bible/translation-importer';
 import { useAction } from './use-action';
 import { useServices } from './use-services';
+import type { ImportProgress } from '../core/bible/translation-importer';
 
 interface TranslationImport {
   /** Null when no import is running. */
@@ -13,7 +13,10 @@ interface TranslationImport {
 
 export function useTranslationImport(onReady?: () => void): TranslationImport {
   const { translationImporter } = useServices();
-  const progress = useSyncExternalStore(translationImporter.addProgressListener, translationImporter.getProgress);
+  const progress = useSyncExternalStore(
+    translationImporter.addProgressListener,
+    translationImporter.getProgress,
+  );
   const { mutate, isError } = useAction(translationImporter.startImport, {
     errorMessage: 'The Bible couldn’t be prepared. Check that your phone has free space, then try again.',
     onSuccess(outcome) {

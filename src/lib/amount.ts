@@ -19,9 +19,14 @@ export function parseAmount(text: string, languageTag: string): ParsedAmount {
   if (compactText === '') return { error: 'empty' };
   if (/^[-−–]/.test(compactText)) return { error: 'negative' };
 
-  const [group, decimal] = numberFormat.format(0.5).includes(',') ? (['.', ','] as const) : ([',', '.'] as const);
-  const isGrouped = new RegExp(`^[1-9]\\d{0,2}([${group}]\\d{2,3})*[${group}]\\d{3}([${decimal}]\\d*)?$`).test(compactText);
-  const [, whole = '', fraction = ''] = /^(\d*)[.,٫]?(\d*)$/.exec(isGrouped ? compactText.replaceAll(group, '') : compactText) ?? [];
+  const [group, decimal] = numberFormat.format(0.5).includes(',')
+    ? (['.', ','] as const)
+    : ([',', '.'] as const);
+  const isGrouped = new RegExp(
+    `^[1-9]\\d{0,2}([${group}]\\d{2,3})*[${group}]\\d{3}([${decimal}]\\d*)?$`,
+  ).test(compactText);
+  const [, whole = '', fraction = ''] =
+    /^(\d*)[.,٫]?(\d*)$/.exec(isGrouped ? compactText.replaceAll(group, '') : compactText) ?? [];
   if (whole + fraction === '') return { error: 'invalid' };
   if (/[1-9]/.test(fraction.slice(3))) return { error: 'tooPrecise' };
 

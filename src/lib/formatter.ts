@@ -35,7 +35,8 @@ export interface FormatSettings {
   uses24HourClock: boolean | null;
 }
 
-export interface Formatter { languageTag: string;
+export interface Formatter {
+  languageTag: string;
   formatDate: (date: LocalDate, style: DateStyle) => string;
   /** Returns the month and day, with the year when it is not the year of `today`. */
   formatMonthDay: (date: LocalDate, today: LocalDate) => string;
@@ -44,7 +45,8 @@ export interface Formatter { languageTag: string;
   formatWeekday: (weekday: Weekday, width: 'long' | 'short' | 'narrow') => string;
   formatTime: (time: LocalTime) => string;
   /** Groups thousands and shows up to three decimals. */
-  formatNumber: (value: number) => string; formatAmount: (thousandths: number) => string;
+  formatNumber: (value: number) => string;
+  formatAmount: (thousandths: number) => string;
   /** Returns, for example, "1 entry" or "3,650 entries". `plural` defaults to `singular` + "s". */
   formatCount: (count: number, singular: string, plural?: string) => string;
 }
@@ -66,17 +68,18 @@ export function createFormatter({ languageTag, uses24HourClock }: FormatSettings
   const formatDate = (date: LocalDate, style: DateStyle): string =>
     getDateFormat(style).format(Date.parse(date));
 
-  return { languageTag, formatDate,
+  return {
+    languageTag,
+    formatDate,
     formatMonthDay: (date, today) => formatDate(date, isSameYear(date, today) ? 'monthDay' : 'monthDayYear'),
     formatRelativeDate: (date, today) =>
       RELATIVE_DAY_NAMES[countDaysBetween(today, date)] ??
       formatDate(date, isSameYear(date, today) ? 'weekdayMonthDay' : 'full'),
     formatWeekday: (weekday, width) => formatDate(addDays(REFERENCE_SUNDAY, weekday), `${width}Weekday`),
     formatTime: (time) => timeFormat.format(toUtcInstant({ date: REFERENCE_SUNDAY, time })),
-    formatNumber: (value) => numberFormat.format(value), formatAmount: (thousandths) => numberFormat.format(thousandths / THOUSANDTHS_PER_UNIT),
+    formatNumber: (value) => numberFormat.format(value),
+    formatAmount: (thousandths) => numberFormat.format(thousandths / THOUSANDTHS_PER_UNIT),
     formatCount: (count, singular, plural = `${singular}s`) =>
       `${numberFormat.format(count)} ${count === 1 ? singular : plural}`,
   };
 }
-
-

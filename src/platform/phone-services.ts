@@ -1,22 +1,22 @@
-import { fileAdapter } from './file-adapter';
-import { authenticationAdapter } from './authentication-adapter';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { Appearance, Share } from 'react-native';
 
-import { createDatabase } from '../db/database';
-import { memoizeAsync } from '../lib/memoize';
-import type { Services } from '../services/services';
 import { appStateAdapter } from './app-state-adapter';
 import { readAssetBytes } from './asset-adapter';
+import { authenticationAdapter } from './authentication-adapter';
 import { createBundledBibleSource } from './bundled-bible-source';
 import { dialogAdapter } from './dialog-adapter';
+import { fileAdapter } from './file-adapter';
 import { clockAdapter, getLocaleSettings } from './locale-adapter';
 import { NativeDateTimePicker } from './native-date-time-picker';
 import { screenReaderAdapter } from './screen-reader-adapter';
 import { openSqliteDriver } from './sqlite-adapter';
+import { createDatabase } from '../db/database';
+import { memoizeAsync } from '../lib/memoize';
+import type { Services } from '../services/services';
 
 export const phoneServices: Services = {
   openDatabase: memoizeAsync(async () => createDatabase(await openSqliteDriver())),
@@ -27,7 +27,9 @@ export const phoneServices: Services = {
   getLocaleSettings,
   appState: appStateAdapter,
   screenReader: screenReaderAdapter,
-  dialogs: dialogAdapter, files: fileAdapter, authentication: authenticationAdapter,
+  dialogs: dialogAdapter,
+  files: fileAdapter,
+  authentication: authenticationAdapter,
   DateTimePicker: NativeDateTimePicker,
   async copyText(text) {
     await setStringAsync(text);

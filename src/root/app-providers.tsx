@@ -5,13 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { ColorSchemeContext } from '../ui/theme';
 import { AppearanceProvider } from './appearance-provider';
 import { CurrentTimeProvider } from './current-time-provider';
 import { ErrorBoundary } from './error-boundary';
 import { FormatterProvider } from './formatter-provider';
 import { createQueryClient } from './query-client';
 import { ServicesProvider, type ServicesProviderProps } from './services-provider';
+import { ColorSchemeContext } from '../ui/theme';
 
 export type AppProvidersProps = ServicesProviderProps;
 

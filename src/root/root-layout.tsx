@@ -1,14 +1,14 @@
-import { useJournalLockLifecycle } from './use-journal-lock-lifecycle';
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactNode, use } from 'react';
 
+import { renderInErrorBoundary } from './error-boundary';
+import { useDataLifecycle } from './use-data-lifecycle';
+import { useJournalLockLifecycle } from './use-journal-lock-lifecycle';
 import { usePreference } from '../hooks/use-preference';
 import { ColorSchemeContext } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
 import { palettes } from '../ui/tokens';
-import { renderInErrorBoundary } from './error-boundary';
-import { useDataLifecycle } from './use-data-lifecycle';
 
 const NAVIGATION_THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, ...palettes.light } },
@@ -17,7 +17,8 @@ const NAVIGATION_THEMES = {
 
 export function RootLayout(): ReactNode {
   const isOnboarded = usePreference('isOnboarded');
-  useDataLifecycle(); useJournalLockLifecycle();
+  useDataLifecycle();
+  useJournalLockLifecycle();
 
   return (
     <ThemeProvider value={NAVIGATION_THEMES[use(ColorSchemeContext)]}>

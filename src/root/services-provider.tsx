@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 
+import { ErrorScreen } from './error-screen';
 import { startApp } from '../core/startup/start-app';
 import { NewerSchemaError } from '../db/migrations';
 import { ServicesContext } from '../hooks/use-services';
 import type { Services } from '../services/services';
-import { ErrorScreen } from './error-screen';
 
 export interface ServicesProviderProps {
   services: Services;

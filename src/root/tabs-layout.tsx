@@ -7,11 +7,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { renderInErrorBoundary } from './error-boundary';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useColors } from '../ui/theme';
 import { spacing } from '../ui/tokens';
-import { renderInErrorBoundary } from './error-boundary';
 
 const TAB_BAR_HEIGHT = 58;
 

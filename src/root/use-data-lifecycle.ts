@@ -12,11 +12,17 @@ export function useDataLifecycle(): void {
   const { database } = useServices();
   const queryClient = useQueryClient();
   const today = useToday();
-  const { mutate: resetChecklists } = useDatabaseMutation((connection, _variables: void, context) => resetDueChecklists(connection, context), {
-    errorMessage: 'Your checklists couldn’t be reset.',
-  });
+  const { mutate: resetChecklists } = useDatabaseMutation(
+    (connection, _variables: void, context) => resetDueChecklists(connection, context),
+    {
+      errorMessage: 'Your checklists couldn’t be reset.',
+    },
+  );
 
-  useEffect(() => database.addCommitListener(() => void queryClient.invalidateQueries()), [database, queryClient]);
+  useEffect(
+    () => database.addCommitListener(() => void queryClient.invalidateQueries()),
+    [database, queryClient],
+  );
 
   useEffect(() => resetChecklists(), [resetChecklists, today]);
   useAppStateListener((status) => {

@@ -1,16 +1,16 @@
-import type { FileService } from './file-service';
-import type { AuthenticationService } from './authentication-service';
 import type { ComponentType } from 'react';
 
-import type { Database } from '../db/database';
 import type { AppStateService } from './app-state-service';
+import type { AuthenticationService } from './authentication-service';
 import type { BibleSource } from './bible-source';
 import type { Clock } from './clock';
 import type { DateTimePickerProps } from './date-time-picker';
 import type { DialogService } from './dialog-service';
+import type { FileService } from './file-service';
 import type { KeyValueStore } from './key-value-store';
 import type { LocaleSettings } from './locale-settings';
 import type { ScreenReaderService } from './screen-reader-service';
+import type { Database } from '../db/database';
 
 /** Everything that the app needs from the device. Each entry point builds its own set. */
 export interface Services {
@@ -23,7 +23,8 @@ export interface Services {
   getLocaleSettings: () => LocaleSettings;
   appState: AppStateService;
   screenReader: ScreenReaderService;
-  dialogs: DialogService; files: FileService;
+  dialogs: DialogService;
+  files: FileService;
   authentication: AuthenticationService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   copyText: (text: string) => Promise<void>;

@@ -16,7 +16,12 @@ interface DayCircleProps {
 }
 
 /** The drawing of one cell of a seven-day grid. Its parent is the control, with `dayCellStyle`. */
-export function DayCircle({ isFilled, emptyStyle = 'muted', emptyTextColor = 'textSecondary', children }: DayCircleProps): ReactNode {
+export function DayCircle({
+  isFilled,
+  emptyStyle = 'muted',
+  emptyTextColor = 'textSecondary',
+  children,
+}: DayCircleProps): ReactNode {
   const colors = useColors();
   const progress = useAnimatedNumber(isFilled ? 1 : 0, 160);
   const fillStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -24,18 +29,41 @@ export function DayCircle({ isFilled, emptyStyle = 'muted', emptyTextColor = 'te
 
   return (
     <View style={[styles.circle, emptyStyle === 'muted' && { backgroundColor: colors.surfaceMuted }]}>
-      {emptyStyle === 'ring' && <View style={[styles.layer, { borderWidth: 1.5, borderColor: colors.primary }]} />}
+      {emptyStyle === 'ring' && (
+        <View style={[styles.layer, { borderWidth: 1.5, borderColor: colors.primary }]} />
+      )}
       <Animated.View style={[styles.layer, { backgroundColor: colors.primary }, fillStyle]} />
-      {typeof children === 'object' ? children : (
-        <Text variant="label" weight={isFilled || emptyStyle !== 'none' ? 'semibold' : 'medium'} color={isFilled ? 'onPrimary' : textColor} isCompact>{children}</Text>
+      {typeof children === 'object' ? (
+        children
+      ) : (
+        <Text
+          variant="label"
+          weight={isFilled || emptyStyle !== 'none' ? 'semibold' : 'medium'}
+          color={isFilled ? 'onPrimary' : textColor}
+          isCompact
+        >
+          {children}
+        </Text>
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { width: `${100 / 7}%`, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
-  circle: { width: '88%', maxWidth: 36, aspectRatio: 1, borderRadius: radii.pill, alignItems: 'center', justifyContent: 'center' },
+  cell: {
+    width: `${100 / 7}%`,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  circle: {
+    width: '88%',
+    maxWidth: 36,
+    aspectRatio: 1,
+    borderRadius: radii.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   layer: { position: 'absolute', inset: 0, borderRadius: radii.pill },
 });
 

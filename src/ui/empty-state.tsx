@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DayPeriod } from '../lib/day-period';
 import { Button, type ButtonProps } from './button';
 import { LandscapeBackground } from './landscape-background';
 import { Column } from './stack';
 import { Text } from './text';
 import { radii, spacing } from './tokens';
+import type { DayPeriod } from '../lib/day-period';
 
 const ARCH_WIDTH = 148;
 

@@ -11,15 +11,16 @@ import { Touchable, type TouchableProps } from './touchable';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
-  titleVariant?: TextVariant; titleWeight?: TextProps['weight'];
+  titleVariant?: TextVariant;
+  titleWeight?: TextProps['weight'];
   subtitle?: string;
   icon?: LucideIcon;
-/** Stands in place of `icon`. */
-leading?: ReactNode;
+  /** Stands in place of `icon`. */
+  leading?: ReactNode;
   /** Secondary text at the end of the row. It moves under the title when both do not fit. */
   value?: string;
-/** A control in the position of `value`, such as a date picker. */
-accessory?: ReactNode;
+  /** A control in the position of `value`, such as a date picker. */
+  accessory?: ReactNode;
   /** Replaces the chevron of a pressable row; null removes it. */
   trailing?: ReactNode;
   isDestructive?: boolean;
@@ -28,7 +29,12 @@ accessory?: ReactNode;
 export function ListRow({
   title,
   titleVariant = 'body',
-  titleWeight, subtitle, icon, leading, value, accessory,
+  titleWeight,
+  subtitle,
+  icon,
+  leading,
+  value,
+  accessory,
   trailing,
   isDestructive,
   ...props
@@ -57,7 +63,8 @@ export function ListRow({
             {value}
           </Text>
         )}
-      {accessory}</Row>
+        {accessory}
+      </Row>
       {hasChevron ? <Icon icon={ChevronRight} color="textSecondary" size={18} /> : trailing}
     </>
   );

@@ -17,13 +17,23 @@ interface ProgressCardProps {
   children?: ReactNode;
 }
 
-export function ProgressCard({ title, percent, detail = `${percent}%`, onPress, children }: ProgressCardProps): ReactNode {
+export function ProgressCard({
+  title,
+  percent,
+  detail = `${percent}%`,
+  onPress,
+  children,
+}: ProgressCardProps): ReactNode {
   return (
     <Card onPress={onPress}>
       <Column gap="md">
         <Row wrap justify="space-between" style={styles.texts}>
-          <Text weight="medium" style={styles.title}>{title}</Text>
-          <Text variant="caption" color="textSecondary">{detail}</Text>
+          <Text weight="medium" style={styles.title}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
         </Row>
         <ProgressBar percent={percent} label="Progress" />
         {children}

@@ -19,17 +19,31 @@ interface ProgressRingProps {
 
 export function ProgressRing({ percent, diameter, strokeWidth, children }: ProgressRingProps): ReactNode {
   const colors = useColors();
-  const circle = { cx: diameter / 2, cy: diameter / 2, r: (diameter - strokeWidth) / 2, strokeWidth, fill: 'none' };
+  const circle = {
+    cx: diameter / 2,
+    cy: diameter / 2,
+    r: (diameter - strokeWidth) / 2,
+    strokeWidth,
+    fill: 'none',
+  };
   const circumference = 2 * Math.PI * circle.r;
   const animatedPercent = useAnimatedNumber(percent);
-  const arcProps = useAnimatedProps(() => ({ strokeDashoffset: circumference * (1 - animatedPercent.get() / 100) }));
+  const arcProps = useAnimatedProps(() => ({
+    strokeDashoffset: circumference * (1 - animatedPercent.get() / 100),
+  }));
 
   return (
     <View style={[styles.ring, { width: diameter, height: diameter, padding: strokeWidth * 1.5 }]}>
       <View aria-hidden style={styles.drawing}>
         <Svg width={diameter} height={diameter}>
           <Circle {...circle} stroke={colors.surfaceMuted} />
-          <AnimatedCircle {...circle} stroke={colors.primary} strokeLinecap="round" strokeDasharray={circumference} animatedProps={arcProps} />
+          <AnimatedCircle
+            {...circle}
+            stroke={colors.primary}
+            strokeLinecap="round"
+            strokeDasharray={circumference}
+            animatedProps={arcProps}
+          />
         </Svg>
       </View>
       {children}

@@ -52,7 +52,7 @@ export const screenStyles = StyleSheet.create({
   /** Fixed content between the header and the body, such as a segmented control. */
   toolbar: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md, gap: spacing.sm },
   listHeader: { paddingBottom: spacing.md },
-/** The fixed main action under the body. */
+  /** The fixed main action under the body. */
   footer: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },
 });
 

@@ -30,12 +30,27 @@ interface SectionedListProps extends Omit<ScreenListProps<ListItem>, 'data' | 'r
 
 /** A virtualised list of sections whose rows can be of different kinds. */
 export function SectionedList({ sections, ...props }: SectionedListProps): ReactNode {
-  return <ScreenList data={sections?.flatMap(toListItems)} keyExtractor={getItemKey} getItemType={getItemKind} renderItem={renderItem} {...props} />;
+  return (
+    <ScreenList
+      data={sections?.flatMap(toListItems)}
+      keyExtractor={getItemKey}
+      getItemType={getItemKind}
+      renderItem={renderItem}
+      {...props}
+    />
+  );
 }
 
 function toListItems({ key, header, rows, hasSeparateCards }: ListSection): ListItem[] {
-  const items = rows.map((element, index): ListItem => ({ key: `${key}:${element.key}`, kind: hasSeparateCards ? 'card' : 'row', element, isFirst: index === 0, isLast: index === rows.length - 1 }));
-  if (header && rows.length > 0) items.unshift({ key, kind: 'header', element: header, isFirst: true, isLast: true });
+  const items = rows.map((element, index): ListItem => ({
+    key: `${key}:${element.key}`,
+    kind: hasSeparateCards ? 'card' : 'row',
+    element,
+    isFirst: index === 0,
+    isLast: index === rows.length - 1,
+  }));
+  if (header && rows.length > 0)
+    items.unshift({ key, kind: 'header', element: header, isFirst: true, isLast: true });
   return items;
 }
 
@@ -47,7 +62,9 @@ const renderItem: ListRenderItem<ListItem> = ({ item: { kind, element, isFirst, 
   if (kind === 'card') return <View style={styles.gap}>{element}</View>;
   return (
     <View style={isLast && styles.gap}>
-      <CardListItem isFirst={isFirst} isLast={isLast}>{element}</CardListItem>
+      <CardListItem isFirst={isFirst} isLast={isLast}>
+        {element}
+      </CardListItem>
     </View>
   );
 };

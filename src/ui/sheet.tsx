@@ -1,4 +1,3 @@
-import { useAndroidBack } from './use-android-back';
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
@@ -16,6 +15,7 @@ import { Column, Row } from './stack';
 import { Text } from './text';
 import { useColors } from './theme';
 import { radii, sizes, spacing } from './tokens';
+import { useAndroidBack } from './use-android-back';
 
 interface SheetProps {
   title: string;

@@ -7,7 +7,6 @@ import { useColors } from './theme';
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'accessory'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  
 }
 
 export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNode {
@@ -16,15 +15,13 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
     <ListRow
       {...props}
       trailing={
-        
-          <Switch
-            aria-label={props.title}
-            value={isOn}
-            onValueChange={onChange}
-            trackColor={{ false: colors.outline, true: colors.primary }}
-            thumbColor={colors.onIllustration}
-          />
-        
+        <Switch
+          aria-label={props.title}
+          value={isOn}
+          onValueChange={onChange}
+          trackColor={{ false: colors.outline, true: colors.primary }}
+          thumbColor={colors.onIllustration}
+        />
       }
     />
   );

@@ -53,7 +53,12 @@ const darkColors: Colors = {
 export const palettes: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
 
 /** The buttons that choose a highlight. They are the same in both colour schemes. */
-export const highlightSwatches = { yellow: '#F3D678', green: '#B4DAB8', blue: '#ADCEEA', rose: '#F0B9BF' } as const;
+export const highlightSwatches = {
+  yellow: '#F3D678',
+  green: '#B4DAB8',
+  blue: '#ADCEEA',
+  rose: '#F0B9BF',
+} as const;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 

@@ -13,7 +13,9 @@ describe('1. Fresh install, offline', () => {
     await pressButton('Skip');
 
     const reference = formatVerseLabel(getDailyVerseId('2027-01-12'));
-    expect(await screen.findByRole('button', { name: /Verse of the day/ })).toHaveTextContent(`Verse of the day${reference}`);
+    expect(await screen.findByRole('button', { name: /Verse of the day/ })).toHaveTextContent(
+      `Verse of the day${reference}`,
+    );
   });
 
   test('prompts for a download in the Bible tab after Skip', async () => {

@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../create-test-app';
-import { advanceTime, closeApp, enterText, pickDateTime, pressButton, pressControl, renderApp } from '../render-app';
+import {
+  advanceTime,
+  closeApp,
+  enterText,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../render-app';
 import { addDeadline, addGoal, addHabit } from '../test-records';
 
 describe('4. Daily habit checks', () => {
@@ -11,7 +19,8 @@ describe('4. Daily habit checks', () => {
     await enterText('Title', 'Pray');
     await pressButton('Save');
 
-    for (const day of ['Tuesday, January 12', 'Monday, January 11', 'Sunday, January 10']) await pressControl('checkbox', `Pray, ${day}`);
+    for (const day of ['Tuesday, January 12', 'Monday, January 11', 'Sunday, January 10'])
+      await pressControl('checkbox', `Pray, ${day}`);
 
     expect(await screen.findByLabelText('Current streak: 3')).toBeVisible();
   });
@@ -36,7 +45,8 @@ describe('5. Habit on weekdays only', () => {
     for (const weekday of ['Monday', 'Wednesday', 'Friday']) await pressControl('checkbox', weekday);
     await pressButton('Save');
 
-    for (const day of ['Monday, January 4', 'Wednesday, January 6', 'Friday, January 8']) await pressControl('checkbox', `Fast, ${day}`);
+    for (const day of ['Monday, January 4', 'Wednesday, January 6', 'Friday, January 8'])
+      await pressControl('checkbox', `Fast, ${day}`);
 
     expect(await screen.findByLabelText('Current streak: 3')).toBeVisible();
   });
@@ -84,7 +94,10 @@ describe('7. Goal completion', () => {
 
   test('returns a completed goal to the active goals of the Dashboard after −1', async () => {
     const app = await createTestApp();
-    await renderApp(app, `/goals/${await addGoal(app, { title: 'Read ten books', target: 10, current: 10 })}`);
+    await renderApp(
+      app,
+      `/goals/${await addGoal(app, { title: 'Read ten books', target: 10, current: 10 })}`,
+    );
 
     await pressButton('Subtract 1');
     await pressButton('Back');

@@ -1,6 +1,6 @@
-import { createFakeFiles } from './fake-files';
 import { randomUUID } from 'node:crypto';
 
+import { createFakeFiles } from './fake-files';
 import { createDatabase } from '../../src/db/database';
 import { createEventEmitter } from '../../src/lib/event-emitter';
 import { SUNDAY } from '../../src/lib/local-date';
@@ -32,7 +32,13 @@ export function createFakeServices({
     getLocaleSettings: () => ({ languageTag, weekStart, uses24HourClock: null }),
     appState: { addChangeListener: appStateEmitter.addListener, emitChange: appStateEmitter.emit },
     screenReader: { isEnabled: async () => isScreenReaderEnabled, addChangeListener: () => () => {} },
-    dialogs: createFakeDialogs(), files: createFakeFiles(), authentication: { hasPasscode: jest.fn(async () => true), authenticate: jest.fn(async () => true), setAppSwitcherProtection: jest.fn(async () => {}) },
+    dialogs: createFakeDialogs(),
+    files: createFakeFiles(),
+    authentication: {
+      hasPasscode: jest.fn(async () => true),
+      authenticate: jest.fn(async () => true),
+      setAppSwitcherProtection: jest.fn(async () => {}),
+    },
     // A host element that keeps its props, so a test can call its `onChange`.
     DateTimePicker: 'DateTimePicker',
     copyText: jest.fn(async () => {}),

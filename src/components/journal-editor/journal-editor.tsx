@@ -4,6 +4,9 @@ import { type TextInput as NativeTextInput, StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CitedPassages } from './cited-passages';
+import type { JournalEditorState } from './use-journal-editor';
+import { VersePickerSheet } from './verse-picker-sheet';
 import { appendParagraph } from '../../core/journal/journal-repository';
 import { useToday } from '../../hooks/use-current-time';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -15,9 +18,6 @@ import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { useColors } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
-import { CitedPassages } from './cited-passages';
-import type { JournalEditorState } from './use-journal-editor';
-import { VersePickerSheet } from './verse-picker-sheet';
 
 /** The toolbar and one line of text. */
 const CARET_CLEARANCE = 104;
@@ -29,7 +29,11 @@ interface JournalEditorProps {
   mainAction?: ReactNode;
 }
 
-export function JournalEditor({ editor: { date, text, changeText, saveNow }, autoFocus, mainAction }: JournalEditorProps): ReactNode {
+export function JournalEditor({
+  editor: { date, text, changeText, saveNow },
+  autoFocus,
+  mainAction,
+}: JournalEditorProps): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const today = useToday();
@@ -47,7 +51,9 @@ export function JournalEditor({ editor: { date, text, changeText, saveNow }, aut
     <>
       <KeyboardScrollView bottomOffset={CARET_CLEARANCE} contentContainerStyle={styles.content}>
         <Column gap="sm">
-          <Text variant="overline" color="textSecondary" role="heading">{formatDate(date, isSameYear(date, today) ? 'weekdayMonthDay' : 'full')}</Text>
+          <Text variant="overline" color="textSecondary" role="heading">
+            {formatDate(date, isSameYear(date, today) ? 'weekdayMonthDay' : 'full')}
+          </Text>
           <TextInput
             variant="title"
             aria-label="Title"
@@ -61,17 +67,40 @@ export function JournalEditor({ editor: { date, text, changeText, saveNow }, aut
             onSubmitEditing={() => bodyRef.current?.focus()}
             style={styles.title}
           />
-          <TextInput ref={bodyRef} variant="prose" aria-label="Entry" placeholder="Write your prayer…" multiline scrollEnabled={false} autoFocus={autoFocus} value={text.body} onChangeText={(body) => changeText({ body })} style={styles.body} />
+          <TextInput
+            ref={bodyRef}
+            variant="prose"
+            aria-label="Entry"
+            placeholder="Write your prayer…"
+            multiline
+            scrollEnabled={false}
+            autoFocus={autoFocus}
+            value={text.body}
+            onChangeText={(body) => changeText({ body })}
+            style={styles.body}
+          />
         </Column>
         <CitedPassages date={date} />
       </KeyboardScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <Row gap="md" justify="space-between" style={[styles.toolbar, { backgroundColor: colors.background }]}>
-          <Button size="small" variant="muted" icon={BookOpen} label="Add a verse" onPress={() => setIsPickerOpen(true)} />
+        <Row
+          gap="md"
+          justify="space-between"
+          style={[styles.toolbar, { backgroundColor: colors.background }]}
+        >
+          <Button
+            size="small"
+            variant="muted"
+            icon={BookOpen}
+            label="Add a verse"
+            onPress={() => setIsPickerOpen(true)}
+          />
           {mainAction}
         </Row>
       </KeyboardStickyView>
-      {isPickerOpen && <VersePickerSheet date={date} onPick={addReference} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <VersePickerSheet date={date} onPick={addReference} onClose={() => setIsPickerOpen(false)} />
+      )}
     </>
   );
 }

@@ -32,18 +32,22 @@ export function useJournalEditor(date: LocalDate, initialText: JournalText): Jou
   /** The latest text, until a write of it has committed. */
   const unsavedTextRef = useRef(initialDraft ? text : null);
 
-  const { mutate: writeText } = useDatabaseMutation((connection, nextText: JournalText, context) => saveJournalEntry(connection, { ...nextText, date }, context), {
-    onSuccess(_result, savedText) {
-      clearDraft();
-      if (savedText !== unsavedTextRef.current) return;
-      unsavedTextRef.current = null;
-      setStatus('saved');
+  const { mutate: writeText } = useDatabaseMutation(
+    (connection, nextText: JournalText, context) =>
+      saveJournalEntry(connection, { ...nextText, date }, context),
+    {
+      onSuccess(_result, savedText) {
+        clearDraft();
+        if (savedText !== unsavedTextRef.current) return;
+        unsavedTextRef.current = null;
+        setStatus('saved');
+      },
+      onError(failedText) {
+        storeDraft(failedText);
+        setStatus('failed');
+      },
     },
-    onError(failedText) {
-      storeDraft(failedText);
-      setStatus('failed');
-    },
-  });
+  );
 
   function saveNow(): void {
     if (unsavedTextRef.current) writeText(unsavedTextRef.current);
@@ -55,12 +59,15 @@ export function useJournalEditor(date: LocalDate, initialText: JournalText): Jou
   });
 
   // A screen above this one can edit the same entry, and the next autosave would overwrite that.
-  const { mutate: reloadText } = useAction(() => database.runRead((connection) => getJournalText(connection, date)), {
-    errorMessage: 'This entry couldn’t be refreshed.',
-    onSuccess(storedText) {
-      if (!unsavedTextRef.current) setText(storedText);
+  const { mutate: reloadText } = useAction(
+    () => database.runRead((connection) => getJournalText(connection, date)),
+    {
+      errorMessage: 'This entry couldn’t be refreshed.',
+      onSuccess(storedText) {
+        if (!unsavedTextRef.current) setText(storedText);
+      },
     },
-  });
+  );
   useFocusEffect(useCallback(() => reloadText(), [reloadText]));
 
   function changeText(changes: Partial<JournalText>): void {

@@ -27,16 +27,24 @@ export function VersePickerSheet({ date, onPick, onClose }: VersePickerSheetProp
   const verses = useDatabaseQuery(['verseSuggestions', date], async (connection) => {
     const highlights = await listHighlightedVerses(connection, MAX_SUGGESTIONS_PER_SOURCE);
     const pins = (await listPinnedVerses(connection)).slice(0, MAX_SUGGESTIONS_PER_SOURCE);
-    return listVerses(connection, [...new Set([getDailyVerseId(date), ...[...highlights, ...pins].map(({ verseId }) => verseId)])]);
+    return listVerses(connection, [
+      ...new Set([getDailyVerseId(date), ...[...highlights, ...pins].map(({ verseId }) => verseId)]),
+    ]);
   });
 
   if (!verses) return null;
   return (
     <Sheet title="Add a verse" onClose={onClose}>
-      <Text variant="label" weight="regular" color="textSecondary">Choose one, or type any reference in your entry, such as John 3:16.</Text>
+      <Text variant="label" weight="regular" color="textSecondary">
+        Choose one, or type any reference in your entry, such as John 3:16.
+      </Text>
       <CardList>
         {verses.map((verse) => (
-          <Touchable key={verse.verseId} onPress={() => onPick(formatVerseLabel(verse.displayId))} style={{ paddingHorizontal: spacing.lg, paddingVertical: 14 }}>
+          <Touchable
+            key={verse.verseId}
+            onPress={() => onPick(formatVerseLabel(verse.displayId))}
+            style={{ paddingHorizontal: spacing.lg, paddingVertical: 14 }}
+          >
             <VerseLabel verse={verse} />
             {verse.text !== null && <VerseExcerpt verse={verse} numberOfLines={1} />}
           </Touchable>

@@ -26,7 +26,13 @@ export function HighlightPicker({ verses, annotations, onPick }: HighlightPicker
       {HIGHLIGHT_COLOURS.map((colour) => {
         const isApplied = verseIds.every((verseId) => annotations[verseId]?.highlight === colour);
         return (
-          <CheckTarget key={colour} label={`Highlight in ${colour}`} isChecked={isApplied} onChange={(isChecked) => saveHighlights({ verseIds, colour: isChecked ? colour : null })} style={styles.target}>
+          <CheckTarget
+            key={colour}
+            label={`Highlight in ${colour}`}
+            isChecked={isApplied}
+            onChange={(isChecked) => saveHighlights({ verseIds, colour: isChecked ? colour : null })}
+            style={styles.target}
+          >
             <View aria-hidden style={[styles.swatch, { backgroundColor: highlightSwatches[colour] }]}>
               {isApplied && <Check size={18} strokeWidth={2.5} color={palettes.light.text} />}
             </View>

@@ -3,7 +3,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ChapterRef, getAdjacentChapter, getChapterLabel, getCitationName } from '../../core/bible/books';
+import { useReaderState } from './reader-context';
+import { Superscription, TextBlockView } from './text-block-view';
+import {
+  type ChapterRef,
+  getAdjacentChapter,
+  getChapterLabel,
+  getCitationName,
+} from '../../core/bible/books';
 import type { ReaderItem } from '../../core/bible/reader-items';
 import { buildTextBlocks } from '../../core/bible/text-blocks';
 import type { ChapterVerse } from '../../core/bible/verse-repository';
@@ -12,8 +19,6 @@ import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
-import { useReaderState } from './reader-context';
-import { Superscription, TextBlockView } from './text-block-view';
 
 export function ReaderItemView({ item }: { item: ReaderItem }): ReactNode {
   switch (item.type) {
@@ -24,7 +29,11 @@ export function ReaderItemView({ item }: { item: ReaderItem }): ReactNode {
     case 'verse':
       return <VerseRow verse={item.verse} />;
     case 'colophon':
-      return <View style={styles.colophon}><Superscription text={item.text} /></View>;
+      return (
+        <View style={styles.colophon}>
+          <Superscription text={item.text} />
+        </View>
+      );
   }
 }
 
@@ -33,15 +42,25 @@ function ChapterHeading({ chapter }: { chapter: ChapterRef }): ReactNode {
     <Row style={styles.heading}>
       <AdjacentChapterButton chapter={chapter} direction={-1} />
       <Column fill align="center" accessible role="heading" aria-label={getChapterLabel(chapter)}>
-        <Text variant="overline" color="textSecondary" align="center">{getCitationName(chapter.book)}</Text>
-        <Text variant="display" weight="regular" color="primary" style={styles.chapterNumber}>{chapter.chapter}</Text>
+        <Text variant="overline" color="textSecondary" align="center">
+          {getCitationName(chapter.book)}
+        </Text>
+        <Text variant="display" weight="regular" color="primary" style={styles.chapterNumber}>
+          {chapter.chapter}
+        </Text>
       </Column>
       <AdjacentChapterButton chapter={chapter} direction={1} />
     </Row>
   );
 }
 
-function AdjacentChapterButton({ chapter, direction }: { chapter: ChapterRef; direction: 1 | -1 }): ReactNode {
+function AdjacentChapterButton({
+  chapter,
+  direction,
+}: {
+  chapter: ChapterRef;
+  direction: 1 | -1;
+}): ReactNode {
   const { onOpenChapter } = useReaderState();
   const adjacentChapter = getAdjacentChapter(chapter, direction);
   if (!onOpenChapter) return null;
@@ -63,11 +82,15 @@ function VerseRow({ verse }: { verse: ChapterVerse }): ReactNode {
     <Touchable
       style={styles.verseRow}
       accessibilityState={{ selected: emphasizedVerseIds.includes(verse.verseId) }}
-      accessibilityHint={[hasNote && 'Has a note', highlight && `Highlighted in ${highlight}`].filter(Boolean).join('. ')}
+      accessibilityHint={[hasNote && 'Has a note', highlight && `Highlighted in ${highlight}`]
+        .filter(Boolean)
+        .join('. ')}
       onPress={() => onPressVerse(verse)}
       onLongPress={() => onPressVerse(verse)}
     >
-      {buildTextBlocks([verse]).map((block, index) => <TextBlockView key={index} block={block} isInVerseRow />)}
+      {buildTextBlocks([verse]).map((block, index) => (
+        <TextBlockView key={index} block={block} isInVerseRow />
+      ))}
     </Touchable>
   );
 }

@@ -2,6 +2,13 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ReaderContext, type ReaderState } from './reader-context';
+import { ReaderItemView } from './reader-item-view';
+import { SelectionBar } from './selection-bar';
+import { useReaderLayout } from './use-reader-layout';
+import { useReaderScroll } from './use-reader-scroll';
+import { useVerseSelection } from './use-verse-selection';
+import { VerseSheet } from './verse-sheet';
 import { type ChapterRef, toChapterId } from '../../core/bible/books';
 import { buildReaderItems, type ReaderItem } from '../../core/bible/reader-items';
 import type { VerseId } from '../../core/bible/verse-ref';
@@ -10,13 +17,6 @@ import { getVerseAnnotations } from '../../core/verses/verse-annotations';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { usePreference } from '../../hooks/use-preference';
 import { sizes, spacing, typography } from '../../ui/tokens';
-import { ReaderContext, type ReaderState } from './reader-context';
-import { ReaderItemView } from './reader-item-view';
-import { SelectionBar } from './selection-bar';
-import { useReaderLayout } from './use-reader-layout';
-import { useReaderScroll } from './use-reader-scroll';
-import { useVerseSelection } from './use-verse-selection';
-import { VerseSheet } from './verse-sheet';
 
 const LINE_HEIGHT_RATIO = typography.scripture.lineHeight / typography.scripture.fontSize;
 const LINK_EMPHASIS_MS = 2500;
@@ -34,16 +34,31 @@ interface ScriptureReaderProps {
 
 const renderItem: ListRenderItem<ReaderItem> = ({ item }) => <ReaderItemView item={item} />;
 
-export function ScriptureReader({ translationId, chapters, initialVerseId, footer, onOpenChapter, onReadVerse }: ScriptureReaderProps): ReactNode {
+export function ScriptureReader({
+  translationId,
+  chapters,
+  initialVerseId,
+  footer,
+  onOpenChapter,
+  onReadVerse,
+}: ScriptureReaderProps): ReactNode {
   const layout = useReaderLayout(translationId);
   const fontSize = usePreference('readerFontSize');
   const showsWordsOfJesusInRed = usePreference('showsWordsOfJesusInRed');
-  const items = useMemo(() => chapters.flatMap((chapter) => buildReaderItems(chapter, layout)), [chapters, layout]);
+  const items = useMemo(
+    () => chapters.flatMap((chapter) => buildReaderItems(chapter, layout)),
+    [chapters, layout],
+  );
   const scrollProps = useReaderScroll(items, initialVerseId, onReadVerse);
-  const { selectedVerses, isMultiple, pressVerse, startMultipleSelection, clearSelection } = useVerseSelection();
-  const annotations = useDatabaseQuery(['verseAnnotations', translationId, chapters.map(toChapterId)], (connection) =>
-    getVerseAnnotations(connection, chapters.flatMap(({ verses }) => verses.map(({ verseId }) => verseId))),
-  ) ?? {};
+  const { selectedVerses, isMultiple, pressVerse, startMultipleSelection, clearSelection } =
+    useVerseSelection();
+  const annotations =
+    useDatabaseQuery(['verseAnnotations', translationId, chapters.map(toChapterId)], (connection) =>
+      getVerseAnnotations(
+        connection,
+        chapters.flatMap(({ verses }) => verses.map(({ verseId }) => verseId)),
+      ),
+    ) ?? {};
 
   const [linkedVerseIds, setLinkedVerseIds] = useState(initialVerseId === undefined ? [] : [initialVerseId]);
   useEffect(() => {
@@ -56,17 +71,32 @@ export function ScriptureReader({ translationId, chapters, initialVerseId, foote
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
     showsWordsOfJesusInRed,
     annotations,
-    emphasizedVerseIds: selectedVerses.length > 0 ? selectedVerses.map(({ verseId }) => verseId) : linkedVerseIds,
+    emphasizedVerseIds:
+      selectedVerses.length > 0 ? selectedVerses.map(({ verseId }) => verseId) : linkedVerseIds,
     onPressVerse: pressVerse,
     onOpenChapter,
   };
 
   return (
     <ReaderContext value={readerState}>
-      <FlashList {...scrollProps} data={items} renderItem={renderItem} getItemType={(item) => item.type} ListFooterComponent={footer} contentContainerStyle={styles.content} />
-      {isMultiple && <SelectionBar verses={selectedVerses} annotations={annotations} onClose={clearSelection} />}
+      <FlashList
+        {...scrollProps}
+        data={items}
+        renderItem={renderItem}
+        getItemType={(item) => item.type}
+        ListFooterComponent={footer}
+        contentContainerStyle={styles.content}
+      />
+      {isMultiple && (
+        <SelectionBar verses={selectedVerses} annotations={annotations} onClose={clearSelection} />
+      )}
       {!isMultiple && selectedVerses[0] && (
-        <VerseSheet verse={selectedVerses[0]} annotations={annotations} onSelectMore={startMultipleSelection} onClose={clearSelection} />
+        <VerseSheet
+          verse={selectedVerses[0]}
+          annotations={annotations}
+          onSelectMore={startMultipleSelection}
+          onClose={clearSelection}
+        />
       )}
     </ReaderContext>
   );

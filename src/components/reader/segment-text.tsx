@@ -2,11 +2,11 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as InlineText, View } from 'react-native';
 
+import { useReaderState } from './reader-context';
 import type { TextRun, VerseSegment } from '../../core/bible/text-blocks';
 import { toVerseRef } from '../../core/bible/verse-ref';
 import { Icon } from '../../ui/icon';
 import { useColors } from '../../ui/theme';
-import { useReaderState } from './reader-context';
 
 /** Nested text has no baseline offset, so raised numbers are these characters. */
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
@@ -26,15 +26,24 @@ export function SegmentText({ segment, showsNumber, isPressable }: SegmentTextPr
   const { verse, runs, isVerseEnd } = segment;
   const { hasNote, highlight } = annotations[verse.verseId] ?? {};
   const selectVerse = isPressable ? () => onPressVerse(verse) : undefined;
-  const number = String(toVerseRef(verse.displayId).verse).replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS.charAt(Number(digit)));
+  const number = String(toVerseRef(verse.displayId).verse).replace(/\d/g, (digit) =>
+    SUPERSCRIPT_DIGITS.charAt(Number(digit)),
+  );
 
   return (
     <InlineText onPress={selectVerse} onLongPress={selectVerse}>
-      {showsNumber && <InlineText style={[styles.number, { color: colors.textSecondary }]}>{number + NO_BREAK_SPACE}</InlineText>}
+      {showsNumber && (
+        <InlineText style={[styles.number, { color: colors.textSecondary }]}>
+          {number + NO_BREAK_SPACE}
+        </InlineText>
+      )}
       <InlineText
         style={[
           verse.text === null && [styles.italic, { color: colors.textSecondary }],
-          emphasizedVerseIds.includes(verse.verseId) && [styles.emphasized, { backgroundColor: colors.primaryContainer, textDecorationColor: colors.primary }],
+          emphasizedVerseIds.includes(verse.verseId) && [
+            styles.emphasized,
+            { backgroundColor: colors.primaryContainer, textDecorationColor: colors.primary },
+          ],
           highlight && { backgroundColor: colors[`${highlight}Highlight`] },
         ]}
       >

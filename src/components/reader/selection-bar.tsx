@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { HighlightPicker } from './highlight-picker';
 import { formatPassageLabel } from '../../core/bible/verse-ref';
 import type { Verse } from '../../core/bible/verse-repository';
 import type { VerseAnnotations } from '../../core/verses/verse-annotations';
@@ -14,7 +15,6 @@ import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { useAndroidBack } from '../../ui/use-android-back';
-import { HighlightPicker } from './highlight-picker';
 
 interface SelectionBarProps {
   verses: Verse[];
@@ -30,16 +30,38 @@ export function SelectionBar({ verses, annotations, onClose }: SelectionBarProps
     <Card style={styles.bar}>
       <Row>
         <Column fill style={styles.texts}>
-          <Text variant="heading" numberOfLines={1} isCompact aria-live="polite">{formatPassageLabel(verses.map(({ displayId }) => displayId))}</Text>
-          <Text variant="caption" color="textSecondary" isCompact>Tap verses to add or remove them</Text>
+          <Text variant="heading" numberOfLines={1} isCompact aria-live="polite">
+            {formatPassageLabel(verses.map(({ displayId }) => displayId))}
+          </Text>
+          <Text variant="caption" color="textSecondary" isCompact>
+            Tap verses to add or remove them
+          </Text>
         </Column>
         <IconButton icon={X} label="Stop selecting" variant="plain" onPress={onClose} />
       </Row>
       <Row justify="space-between">
         <HighlightPicker verses={verses} annotations={annotations} onPick={onClose} />
         <Row>
-          <IconButton icon={Copy} label="Copy" variant="tonal" disabled={!hasText} onPress={() => { copyVerses(); onClose(); }} />
-          <IconButton icon={Share} label="Share" variant="tonal" disabled={!hasText} onPress={() => { shareVerses(); onClose(); }} />
+          <IconButton
+            icon={Copy}
+            label="Copy"
+            variant="tonal"
+            disabled={!hasText}
+            onPress={() => {
+              copyVerses();
+              onClose();
+            }}
+          />
+          <IconButton
+            icon={Share}
+            label="Share"
+            variant="tonal"
+            disabled={!hasText}
+            onPress={() => {
+              shareVerses();
+              onClose();
+            }}
+          />
         </Row>
       </Row>
     </Card>

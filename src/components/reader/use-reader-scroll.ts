@@ -10,14 +10,22 @@ import { useExitListener } from '../../hooks/use-exit-listener';
 const READING_LINE_OFFSET = 56;
 const SCROLL_DEBOUNCE_MS = 250;
 
-interface ReaderScrollProps extends Pick<FlashListProps<ReaderItem>, 'initialScrollIndex' | 'onLoad' | 'onScroll'> {
+interface ReaderScrollProps extends Pick<
+  FlashListProps<ReaderItem>,
+  'initialScrollIndex' | 'onLoad' | 'onScroll'
+> {
   ref: RefObject<FlashListRef<ReaderItem> | null>;
 }
 
 /** Returns the list props that open the reader at `initialVerseId` and report the verse being read. */
-export function useReaderScroll(items: ReaderItem[], initialVerseId: VerseId | undefined, onReadVerse?: (verseId: VerseId) => void): ReaderScrollProps {
+export function useReaderScroll(
+  items: ReaderItem[],
+  initialVerseId: VerseId | undefined,
+  onReadVerse?: (verseId: VerseId) => void,
+): ReaderScrollProps {
   const ref = useRef<FlashListRef<ReaderItem>>(null);
-  const findInitialVerse = (item: ReaderItem) => listVersePositions(item).find(({ verseId }) => verseId === initialVerseId);
+  const findInitialVerse = (item: ReaderItem) =>
+    listVersePositions(item).find(({ verseId }) => verseId === initialVerseId);
   const index = initialVerseId === undefined ? -1 : items.findIndex(findInitialVerse);
   const fraction = (items[index] && findInitialVerse(items[index])?.fraction) ?? 0;
   // The first verse is shown with the chapter heading above it.
@@ -26,14 +34,23 @@ export function useReaderScroll(items: ReaderItem[], initialVerseId: VerseId | u
   function scrollToInitialVerse(): void {
     if (!needsScroll) return;
     const height = ref.current?.getLayout(index)?.height ?? 0;
-    void ref.current?.scrollToIndex({ index, viewOffset: Math.ceil(height * fraction) - READING_LINE_OFFSET + 1, animated: false });
+    void ref.current?.scrollToIndex({
+      index,
+      viewOffset: Math.ceil(height * fraction) - READING_LINE_OFFSET + 1,
+      animated: false,
+    });
   }
 
   const reportVerse = useDebouncedCallback((scrollOffset: number) => {
     const readingLine = scrollOffset + READING_LINE_OFFSET;
     const verses = items.flatMap((item, itemIndex) => {
       const layout = ref.current?.getLayout(itemIndex);
-      return layout ? listVersePositions(item).map(({ verseId, fraction }) => ({ verseId, y: layout.y + layout.height * fraction })) : [];
+      return layout
+        ? listVersePositions(item).map(({ verseId, fraction }) => ({
+            verseId,
+            y: layout.y + layout.height * fraction,
+          }))
+        : [];
     });
     const currentVerse = verses.findLast(({ y }) => y <= readingLine) ?? verses[0];
     if (currentVerse) onReadVerse?.(currentVerse.verseId);

@@ -17,7 +17,8 @@ interface VerseSelection {
 const EMPTY_SELECTION = { selectedVerses: [], isMultiple: false };
 
 export function useVerseSelection(): VerseSelection {
-  const [selection, setSelection] = useState<Pick<VerseSelection, 'selectedVerses' | 'isMultiple'>>(EMPTY_SELECTION);
+  const [selection, setSelection] =
+    useState<Pick<VerseSelection, 'selectedVerses' | 'isMultiple'>>(EMPTY_SELECTION);
   return {
     ...selection,
     pressVerse(verse) {
@@ -33,5 +34,7 @@ function toggleVerse(verses: ChapterVerse[], verse: ChapterVerse): ChapterVerse[
   const getChapterId = ({ displayId }: ChapterVerse): number => toChapterId(toVerseRef(displayId));
   const otherVerses = verses.filter(({ verseId }) => verseId !== verse.verseId);
   if (otherVerses.length < verses.length) return otherVerses;
-  return [...verses.filter((other) => getChapterId(other) === getChapterId(verse)), verse].sort((first, second) => first.displayId - second.displayId);
+  return [...verses.filter((other) => getChapterId(other) === getChapterId(verse)), verse].sort(
+    (first, second) => first.displayId - second.displayId,
+  );
 }

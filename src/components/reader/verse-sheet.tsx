@@ -49,8 +49,16 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
     <Sheet title={formatVerseLabel(displayId)} onClose={onClose}>
       <VerseExcerpt verse={verse} color="textSecondary" numberOfLines={3} />
       <Row gap="sm" align="stretch">
-        <ActionTile icon={isPinned ? PinOff : Pin} label={isPinned ? 'Unpin' : 'Pin'} onPress={() => runAndClose(togglePin)} />
-        <ActionTile icon={StickyNote} label={annotations[verseId]?.hasNote ? 'Edit note' : 'Add note'} onPress={() => openScreen(getNotePath(verseId))} />
+        <ActionTile
+          icon={isPinned ? PinOff : Pin}
+          label={isPinned ? 'Unpin' : 'Pin'}
+          onPress={() => runAndClose(togglePin)}
+        />
+        <ActionTile
+          icon={StickyNote}
+          label={annotations[verseId]?.hasNote ? 'Edit note' : 'Add note'}
+          onPress={() => openScreen(getNotePath(verseId))}
+        />
         {hasText && <ActionTile icon={Copy} label="Copy" onPress={() => runAndClose(copyVerses)} />}
         {hasText && <ActionTile icon={Share} label="Share" onPress={() => runAndClose(shareVerses)} />}
       </Row>
@@ -59,13 +67,19 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
           <Text>Highlight</Text>
           <HighlightPicker verses={[verse]} annotations={annotations} onPick={onClose} />
         </Row>
-        <ListRow icon={Columns2} title="Compare translations" onPress={() => openScreen(`/verses/${verseId}/compare`)} />
+        <ListRow
+          icon={Columns2}
+          title="Compare translations"
+          onPress={() => openScreen(`/verses/${verseId}/compare`)}
+        />
         <ListRow icon={ListPlus} title="Select more verses" trailing={null} onPress={onSelectMore} />
       </CardList>
       {layout.footnotes && (
         <Field label="Footnotes">
           {layout.footnotes.map((footnote, index) => (
-            <Text key={index} variant="label" weight="regular" style={styles.footnote}>{footnote}</Text>
+            <Text key={index} variant="label" weight="regular" style={styles.footnote}>
+              {footnote}
+            </Text>
           ))}
         </Field>
       )}
@@ -73,17 +87,34 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
   );
 }
 
-function ActionTile({ icon, label, onPress }: { icon: LucideIcon; label: string; onPress: () => void }): ReactNode {
+function ActionTile({
+  icon,
+  label,
+  onPress,
+}: {
+  icon: LucideIcon;
+  label: string;
+  onPress: () => void;
+}): ReactNode {
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Icon icon={icon} color="primary" size={22} />
-      <Text variant="caption" weight="medium" align="center" isCompact>{label}</Text>
+      <Text variant="caption" weight="medium" align="center" isCompact>
+        {label}
+      </Text>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', gap: 6, paddingHorizontal: 0, paddingVertical: spacing.md, borderRadius: radii.input },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.md,
+    borderRadius: radii.input,
+  },
   highlightRow: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.xs },
   footnote: { paddingHorizontal: spacing.xs },
 });

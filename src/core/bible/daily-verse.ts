@@ -1,6 +1,6 @@
+import { toVerseId, type VerseId } from './verse-ref';
 import dailyVerses from '../../../assets/bible/daily-verses.json';
 import { getDayOfYear, type LocalDate } from '../../lib/local-date';
-import { toVerseId, type VerseId } from './verse-ref';
 
 export function getDailyVerseIndex(date: LocalDate): number {
   return (getDayOfYear(date) - 1) % dailyVerses.length;

@@ -1,8 +1,8 @@
-import type { ReaderLayout } from '../../services/bible-source';
 import type { ChapterRef } from './books';
 import { buildTextBlocks, type TextBlock } from './text-blocks';
 import type { VerseId } from './verse-ref';
 import type { Chapter, ChapterVerse } from './verse-repository';
+import type { ReaderLayout } from '../../services/bible-source';
 
 /** One row of the reader's virtualised list. */
 export type ReaderItem =

@@ -1,4 +1,10 @@
-import { type BreakKind, type HeadingKind, TEXT_STYLES, type TextStyle, type VerseLayout } from './verse-record';
+import {
+  type BreakKind,
+  type HeadingKind,
+  TEXT_STYLES,
+  type TextStyle,
+  type VerseLayout,
+} from './verse-record';
 import { ABSENT_VERSE_TEXT, type ChapterVerse } from './verse-repository';
 
 export interface TextRun {
@@ -33,9 +39,16 @@ export function buildTextBlocks(verses: readonly ChapterVerse[]): TextBlock[] {
       const nextStart = startOffsets[index + 1];
       // The space before a break belongs to neither block.
       const end = nextStart === undefined ? text.length : text.slice(0, nextStart).trimEnd().length;
-      const segment = { verse, isVerseStart: start === 0, isVerseEnd: nextStart === undefined, runs: buildRuns(text, verse.layout, start, end) };
+      const segment = {
+        verse,
+        isVerseStart: start === 0,
+        isVerseEnd: nextStart === undefined,
+        runs: buildRuns(text, verse.layout, start, end),
+      };
       const breakKind = breaks.find(([offset]) => offset === start)?.[1];
-      const blockHeadings = headings.filter(([offset]) => offset === start).map(([, kind, text]) => ({ kind, text }));
+      const blockHeadings = headings
+        .filter(([offset]) => offset === start)
+        .map(([, kind, text]) => ({ kind, text }));
       const openBlock = breakKind || blockHeadings.length > 0 ? undefined : blocks.at(-1);
 
       if (openBlock) openBlock.segments.push(segment);
@@ -50,7 +63,9 @@ function buildRuns(text: string, layout: VerseLayout, start: number, end: number
   const runOffsets = sortOffsets([start, ...styleOffsets.filter((offset) => offset > start && offset < end)]);
   return runOffsets.map((offset, index) => ({
     text: text.slice(offset, runOffsets[index + 1] ?? end),
-    styles: TEXT_STYLES.filter((style) => layout[style]?.some((range) => range[0] <= offset && offset < range[1])),
+    styles: TEXT_STYLES.filter((style) =>
+      layout[style]?.some((range) => range[0] <= offset && offset < range[1]),
+    ),
   }));
 }
 

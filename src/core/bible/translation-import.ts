@@ -1,11 +1,17 @@
+import { type Book, BOOKS } from './books';
+import { getActiveTranslation, setTranslationStatus } from './translation-repository';
+import {
+  createStagingTables,
+  dropStagingTables,
+  indexStagedText,
+  stageBook,
+  swapInStagingTables,
+} from './translation-staging';
 import type { Connection, Database } from '../../db/database';
 import { yieldToEventLoop } from '../../lib/event-loop';
 import type { TranslationInfo } from '../../services/bible-source';
 import type { Services } from '../../services/services';
 import { updateSettings } from '../settings/settings-repository';
-import { type Book, BOOKS } from './books';
-import { getActiveTranslation, setTranslationStatus } from './translation-repository';
-import { createStagingTables, dropStagingTables, indexStagedText, stageBook, swapInStagingTables } from './translation-staging';
 
 export interface TranslationImportServices extends Pick<Services, 'bibleSource' | 'clock'> {
   database: Database;
@@ -19,7 +25,11 @@ interface ImportOptions {
 }
 
 /** Stages a translation book by book, then swaps it in. The old text stays whole until that commit. */
-export async function importTranslation(services: TranslationImportServices, translationId: string, options: ImportOptions = {}): Promise<ImportOutcome> {
+export async function importTranslation(
+  services: TranslationImportServices,
+  translationId: string,
+  options: ImportOptions = {},
+): Promise<ImportOutcome> {
   const { database, bibleSource, clock } = services;
   const translation = bibleSource.listTranslations().find(({ id }) => id === translationId);
   if (!translation) throw new Error(`translationId "${translationId}" is not in the catalogue`);
@@ -54,7 +64,11 @@ export async function importTranslation(services: TranslationImportServices, tra
   }
 }
 
-async function stageTranslation({ database, bibleSource }: TranslationImportServices, translation: TranslationInfo, { signal, onProgress }: ImportOptions): Promise<void> {
+async function stageTranslation(
+  { database, bibleSource }: TranslationImportServices,
+  translation: TranslationInfo,
+  { signal, onProgress }: ImportOptions,
+): Promise<void> {
   const { id, minVerseCount } = translation;
   await database.runWrite(async (connection) => {
     await createStagingTables(connection);
@@ -80,5 +94,9 @@ async function stageTranslation({ database, bibleSource }: TranslationImportServ
 /** Removes what an import left behind when its process was killed. */
 export async function clearInterruptedImport(connection: Connection): Promise<void> {
   await dropStagingTables(connection);
-  await connection.updateTable('translation').set({ status: 'failed' }).where('status', '=', 'importing').execute();
+  await connection
+    .updateTable('translation')
+    .set({ status: 'failed' })
+    .where('status', '=', 'importing')
+    .execute();
 }

@@ -1,6 +1,6 @@
-import { createEventEmitter, type Unsubscribe } from '../../lib/event-emitter';
 import { getBook } from './books';
 import { type ImportOutcome, importTranslation, type TranslationImportServices } from './translation-import';
+import { createEventEmitter, type Unsubscribe } from '../../lib/event-emitter';
 
 export interface ImportProgress {
   translationId: string;

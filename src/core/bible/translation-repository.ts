@@ -8,7 +8,13 @@ export type Translation = Tables['translation'];
 
 /** Returns the translation whose text is on this device. */
 export async function getActiveTranslation(connection: Connection): Promise<Translation | null> {
-  return (await connection.selectFrom('translation').selectAll().where('status', '=', 'ready').executeTakeFirst()) ?? null;
+  return (
+    (await connection
+      .selectFrom('translation')
+      .selectAll()
+      .where('status', '=', 'ready')
+      .executeTakeFirst()) ?? null
+  );
 }
 
 /** A translation without a row has the status `none`. */
@@ -22,5 +28,8 @@ export async function setTranslationStatus(
   status: TranslationStatus,
   importedAt: Instant | null = null,
 ): Promise<void> {
-  await connection.replaceInto('translation').values({ id, name, abbreviation, sourceRef, status, importedAt }).execute();
+  await connection
+    .replaceInto('translation')
+    .values({ id, name, abbreviation, sourceRef, status, importedAt })
+    .execute();
 }

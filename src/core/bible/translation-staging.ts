@@ -13,7 +13,9 @@ export async function dropStagingTables(connection: Connection): Promise<void> {
 export async function createStagingTables(connection: Connection): Promise<void> {
   await dropStagingTables(connection);
   await sql.raw(`CREATE TABLE verse_text_staging ${VERSE_TEXT_DEFINITION}`).execute(connection);
-  await sql.raw(`CREATE VIRTUAL TABLE verse_search_staging USING ${SEARCH_INDEX_DEFINITION}`).execute(connection);
+  await sql
+    .raw(`CREATE VIRTUAL TABLE verse_search_staging USING ${SEARCH_INDEX_DEFINITION}`)
+    .execute(connection);
 }
 
 /** SQLite decodes and parses `bookJson`, which Hermes would do far more slowly. Returns the verse count. */

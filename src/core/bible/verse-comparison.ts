@@ -1,13 +1,17 @@
 import { sql } from 'kysely';
 
-import type { Database } from '../../db/database';
-import type { BibleSource } from '../../services/bible-source';
 import type { VerseRecord } from './verse-record';
 import { toVerseId, toVerseRef, type VerseId } from './verse-ref';
 import type { Verse } from './verse-repository';
+import type { Database } from '../../db/database';
+import type { BibleSource } from '../../services/bible-source';
 
 /** Reads one verse from a bundled translation without importing it. */
-export async function readBundledVerse({ database, bibleSource }: { database: Database; bibleSource: BibleSource }, translationId: string, verseId: VerseId): Promise<Verse> {
+export async function readBundledVerse(
+  { database, bibleSource }: { database: Database; bibleSource: BibleSource },
+  translationId: string,
+  verseId: VerseId,
+): Promise<Verse> {
   const { book, chapter, verse } = toVerseRef(verseId);
   const bookJson = await (await bibleSource.open(translationId)).readBook(book);
   // SQLite searches the book's JSON, so JavaScript parses only the one record.

@@ -10,8 +10,6 @@ export interface VerseRef {
 /** A `VerseRef` as one integer that sorts in canonical order: John 3:16 is 43003016. */
 export type VerseId = number;
 
-
-
 export function toVerseId({ book, chapter, verse }: VerseRef): VerseId {
   return book * 1_000_000 + chapter * 1_000 + verse;
 }

@@ -1,7 +1,7 @@
-import type { Connection } from '../../db/database';
 import type { ChapterRef } from './books';
 import type { VerseLayout } from './verse-record';
 import { formatPassageLabel, toVerseId, type VerseId } from './verse-ref';
+import type { Connection } from '../../db/database';
 
 export interface Verse {
   verseId: VerseId;
@@ -22,7 +22,9 @@ export interface Chapter extends ChapterRef {
 export const ABSENT_VERSE_TEXT = 'Not in this translation';
 
 /** Completes a row that was left-joined to `verseText`. */
-export function withDisplayId<Row extends { verseId: VerseId; displayId: VerseId | null }>(row: Row): Row & { displayId: VerseId } {
+export function withDisplayId<Row extends { verseId: VerseId; displayId: VerseId | null }>(
+  row: Row,
+): Row & { displayId: VerseId } {
   return { ...row, displayId: row.displayId ?? row.verseId };
 }
 
@@ -33,7 +35,11 @@ export async function getVerse(connection: Connection, verseId: VerseId): Promis
 
 /** Returns one verse for each of `verseIds`, in the same order. */
 export async function listVerses(connection: Connection, verseIds: readonly VerseId[]): Promise<Verse[]> {
-  const rows = await connection.selectFrom('verseText').select(['verseId', 'displayId', 'text']).where('verseId', 'in', verseIds).execute();
+  const rows = await connection
+    .selectFrom('verseText')
+    .select(['verseId', 'displayId', 'text'])
+    .where('verseId', 'in', verseIds)
+    .execute();
   const rowsById = new Map(rows.map((row) => [row.verseId, row]));
   return verseIds.map((verseId) => rowsById.get(verseId) ?? createAbsentVerse(verseId));
 }

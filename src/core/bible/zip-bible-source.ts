@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 
-import type { BibleSource } from '../../services/bible-source';
 import { type BundledTranslation, TRANSLATION_CATALOGUE } from './translation-catalogue';
+import type { BibleSource } from '../../services/bible-source';
 
 export function getBookEntryName(book: number): string {
   return `${String(book).padStart(2, '0')}.json`;

@@ -23,11 +23,18 @@ export interface Dashboard {
   hasPlanItems: boolean;
 }
 
-export async function getDashboard(connection: Connection, { today, timeZone }: Pick<CurrentTime, 'today' | 'timeZone'>): Promise<Dashboard> {
+export async function getDashboard(
+  connection: Connection,
+  { today, timeZone }: Pick<CurrentTime, 'today' | 'timeZone'>,
+): Promise<Dashboard> {
   const flags = await connection
     .selectNoFrom(({ exists, or, selectFrom }) => [
       exists(selectFrom('journalEntry').select('id').where('date', '=', today)).as('hasJournalEntry'),
-      or((['goal', 'habit', 'checklist', 'deadline'] as const).map((table) => exists(selectFrom(table).select('id')))).as('hasPlanItems'),
+      or(
+        (['goal', 'habit', 'checklist', 'deadline'] as const).map((table) =>
+          exists(selectFrom(table).select('id')),
+        ),
+      ).as('hasPlanItems'),
     ])
     .executeTakeFirstOrThrow();
 

@@ -23,7 +23,8 @@ const OFFSET_UNITS = [
 /** Returns, for example, "1 day before". */
 export function formatReminderOffset(reminderMinutes: number): string {
   if (reminderMinutes === 0) return 'At the time';
-  const { name = 'minute', minutes = 1 } = OFFSET_UNITS.find((unit) => reminderMinutes % unit.minutes === 0) ?? {};
+  const { name = 'minute', minutes = 1 } =
+    OFFSET_UNITS.find((unit) => reminderMinutes % unit.minutes === 0) ?? {};
   const count = reminderMinutes / minutes;
   return `${count} ${name}${count === 1 ? '' : 's'} before`;
 }

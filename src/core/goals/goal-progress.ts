@@ -10,7 +10,10 @@ export function calculateGoalPercent({ currentThousandths, targetThousandths }: 
   return Math.min(100, Math.floor((currentThousandths * 100) / targetThousandths));
 }
 
-export function calculateGoalStatus({ currentThousandths, targetThousandths }: GoalAmounts, isArchived: boolean): GoalStatus {
+export function calculateGoalStatus(
+  { currentThousandths, targetThousandths }: GoalAmounts,
+  isArchived: boolean,
+): GoalStatus {
   if (isArchived) return 'archived';
   return currentThousandths >= targetThousandths ? 'completed' : 'active';
 }

@@ -15,10 +15,16 @@ const AMOUNT_ERROR_MESSAGES: Record<AmountError, string> = {
 export type GoalValues = Omit<Tables['goal'], 'id' | 'status' | 'createdAt'>;
 
 /** The amounts are text in the user's locale. */
-export type GoalFormValues = Omit<GoalValues, 'targetThousandths' | 'currentThousandths'> & { target: string; current: string };
+export type GoalFormValues = Omit<GoalValues, 'targetThousandths' | 'currentThousandths'> & {
+  target: string;
+  current: string;
+};
 
 /** Converts typed text to thousandths. A positive amount is required; any other defaults to 0. */
-export function createAmountSchema(languageTag: string, { isPositive }: { isPositive: boolean }): z.ZodType<number, string> {
+export function createAmountSchema(
+  languageTag: string,
+  { isPositive }: { isPositive: boolean },
+): z.ZodType<number, string> {
   return z.string().transform((text, context) => {
     const amount = parseAmount(isPositive ? text : text.trim() || '0', languageTag);
     if ('error' in amount) context.addIssue(AMOUNT_ERROR_MESSAGES[amount.error]);
@@ -39,5 +45,9 @@ export function createGoalFormSchema(languageTag: string): z.ZodType<GoalValues,
       dueDate: localDateSchema.nullable(),
       projectId: projectIdSchema,
     })
-    .transform(({ target, current, ...values }) => ({ ...values, targetThousandths: target, currentThousandths: current }));
+    .transform(({ target, current, ...values }) => ({
+      ...values,
+      targetThousandths: target,
+      currentThousandths: current,
+    }));
 }

@@ -1,10 +1,10 @@
 import { type RawBuilder, sql } from 'kysely';
 
-import type { Connection } from '../../db/database';
-import { type LocalDate, toDayNumber } from '../../lib/local-date';
 import type { Habit } from './habit-repository';
 import { isScheduledOn } from './habit-schedule';
 import type { HabitHistory } from './habit-streak';
+import type { Connection } from '../../db/database';
+import { type LocalDate, toDayNumber } from '../../lib/local-date';
 
 export type HabitWithHistory = Habit & HabitHistory;
 
@@ -12,7 +12,11 @@ export type HabitWithHistory = Habit & HabitHistory;
 export type HabitDayStatus = 'checked' | 'open' | 'skipped' | 'unscheduled';
 
 /** Adds the checks and skips from `startDate` on, or all of them. */
-export async function loadHabitHistories(connection: Connection, habits: readonly Habit[], startDate: LocalDate = ''): Promise<HabitWithHistory[]> {
+export async function loadHabitHistories(
+  connection: Connection,
+  habits: readonly Habit[],
+  startDate: LocalDate = '',
+): Promise<HabitWithHistory[]> {
   // One JSON array a habit is far cheaper to transfer than one row a day.
   const selectDayNumbers = (table: string): RawBuilder<string> => sql`(
     SELECT json_group_array(unixepoch(date) / 86400)
@@ -20,8 +24,16 @@ export async function loadHabitHistories(connection: Connection, habits: readonl
   )`;
   const rows = await connection
     .selectFrom('habit')
-    .select(['id', selectDayNumbers('habit_check').as('checkDays'), selectDayNumbers('habit_skip').as('skipDays')])
-    .where('id', 'in', habits.map(({ id }) => id))
+    .select([
+      'id',
+      selectDayNumbers('habit_check').as('checkDays'),
+      selectDayNumbers('habit_skip').as('skipDays'),
+    ])
+    .where(
+      'id',
+      'in',
+      habits.map(({ id }) => id),
+    )
     .execute();
 
   return habits.map((habit) => {
@@ -30,10 +42,14 @@ export async function loadHabitHistories(connection: Connection, habits: readonl
   });
 }
 
-export function getHabitDayStatus({ schedules, checkDays, skipDays }: HabitHistory, date: LocalDate): HabitDayStatus {
+export function getHabitDayStatus(
+  { schedules, checkDays, skipDays }: HabitHistory,
+  date: LocalDate,
+): HabitDayStatus {
   const day = toDayNumber(date);
   // Callers ask about recent days, which are at the end of the ascending lists.
-  const includesDay = (days: readonly number[]): boolean => days.findLast((otherDay) => otherDay <= day) === day;
+  const includesDay = (days: readonly number[]): boolean =>
+    days.findLast((otherDay) => otherDay <= day) === day;
 
   if (includesDay(checkDays)) return 'checked';
   if (!isScheduledOn(schedules, date)) return 'unscheduled';

@@ -19,13 +19,18 @@ interface CheckState {
 }
 
 /** Returns the schedules after a change to `weekdays`. No check that counted before stops counting. */
-export function applyScheduleChange(schedules: readonly HabitSchedule[], weekdays: Weekday[], { today, isCheckedToday, hasChecks }: CheckState): readonly HabitSchedule[] {
+export function applyScheduleChange(
+  schedules: readonly HabitSchedule[],
+  weekdays: Weekday[],
+  { today, isCheckedToday, hasChecks }: CheckState,
+): readonly HabitSchedule[] {
   const [firstSchedule] = schedules;
   if (!firstSchedule || !hasChecks) return [{ effectiveFrom: today, weekdays }];
   if (toWeekdayMask(schedules.at(-1)?.weekdays ?? []) === toWeekdayMask(weekdays)) return schedules;
 
   const effectiveFrom = isCheckedToday && !weekdays.includes(getWeekday(today)) ? addDays(today, 1) : today;
   const earlierSchedules = schedules.filter((schedule) => schedule.effectiveFrom < effectiveFrom);
-  if (earlierSchedules.length === 0) earlierSchedules.push({ ...firstSchedule, effectiveFrom: addDays(effectiveFrom, -1) });
+  if (earlierSchedules.length === 0)
+    earlierSchedules.push({ ...firstSchedule, effectiveFrom: addDays(effectiveFrom, -1) });
   return [...earlierSchedules, { effectiveFrom, weekdays }];
 }

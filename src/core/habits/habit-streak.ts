@@ -1,6 +1,6 @@
+import type { HabitSchedule } from './habit-schedule';
 import { getWeekdayOfDayNumber, toDayNumber } from '../../lib/local-date';
 import { toWeekdayMask } from '../../lib/weekday-mask';
-import type { HabitSchedule } from './habit-schedule';
 
 /** Days are day numbers in ascending order. */
 export interface HabitHistory {
@@ -17,7 +17,11 @@ export interface Streaks {
 }
 
 /** Unscheduled days and skipped days neither extend nor break a streak, and neither does an unchecked today. */
-export function calculateStreaks({ schedules, checkDays, skipDays }: HabitHistory, today: number, startDay = checkDays[0] ?? today): Streaks {
+export function calculateStreaks(
+  { schedules, checkDays, skipDays }: HabitHistory,
+  today: number,
+  startDay = checkDays[0] ?? today,
+): Streaks {
   const skippedDays = new Set(skipDays);
   let current = 0;
   let best = 0;

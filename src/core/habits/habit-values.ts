@@ -13,7 +13,13 @@ export const habitValuesSchema = z.object({
 
 export type HabitValues = z.infer<typeof habitValuesSchema>;
 
-export const DEFAULT_HABIT_VALUES: HabitValues = { title: '', weekdays: ALL_WEEKDAYS, reminderTime: null, autoCheckTrigger: null, projectId: null };
+export const DEFAULT_HABIT_VALUES: HabitValues = {
+  title: '',
+  weekdays: ALL_WEEKDAYS,
+  reminderTime: null,
+  autoCheckTrigger: null,
+  projectId: null,
+};
 
 export const HABIT_TEMPLATES: HabitValues[] = [
   { ...DEFAULT_HABIT_VALUES, title: 'Morning prayer', autoCheckTrigger: 'prayer' },

@@ -1,9 +1,9 @@
-import { getPassagePreview, type PassagePreview } from '../references/passage';
 import { sql } from 'kysely';
 
 import type { Connection } from '../../db/database';
 import { yieldToEventLoop } from '../../lib/event-loop';
 import type { LocalDate } from '../../lib/local-date';
+import { getPassagePreview, type PassagePreview } from '../references/passage';
 import { findCitedPassages } from '../references/prose-references';
 
 const REBUILD_BATCH_SIZE = 25;
@@ -15,8 +15,21 @@ interface CitingEntry {
 }
 
 export async function replaceCitations(connection: Connection, entries: CitingEntry[]): Promise<void> {
-  const rows = entries.flatMap(({ date, title, body }) => findCitedPassages(`${title ?? ''}\n${body}`).map((passage, sortOrder) => ({ date, sortOrder, ...passage })));
-  await connection.deleteFrom('journalCitation').where('date', 'in', entries.map(({ date }) => date)).execute();
+  const rows = entries.flatMap(({ date, title, body }) =>
+    findCitedPassages(`${title ?? ''}\n${body}`).map((passage, sortOrder) => ({
+      date,
+      sortOrder,
+      ...passage,
+    })),
+  );
+  await connection
+    .deleteFrom('journalCitation')
+    .where(
+      'date',
+      'in',
+      entries.map(({ date }) => date),
+    )
+    .execute();
   if (rows.length > 0) await connection.insertInto('journalCitation').values(rows).execute();
 }
 
@@ -39,7 +52,12 @@ export async function rebuildCitations(connection: Connection): Promise<void> {
 }
 
 export async function listCitedPassages(connection: Connection, date: LocalDate): Promise<PassagePreview[]> {
-  const citations = await connection.selectFrom('journalCitation').selectAll().where('date', '=', date).orderBy('sortOrder').execute();
+  const citations = await connection
+    .selectFrom('journalCitation')
+    .selectAll()
+    .where('date', '=', date)
+    .orderBy('sortOrder')
+    .execute();
   const previews: PassagePreview[] = [];
   for (const citation of citations) {
     const preview = await getPassagePreview(connection, citation);

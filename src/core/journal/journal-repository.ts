@@ -1,8 +1,8 @@
+import { replaceCitations } from './journal-citations';
 import type { Connection } from '../../db/database';
 import type { LocalDate } from '../../lib/local-date';
 import { applyAutoChecks } from '../habits/habit-check-repository';
 import type { WriteContext } from '../time/write-context';
-import { replaceCitations } from './journal-citations';
 
 export interface JournalText {
   title: string;
@@ -17,12 +17,20 @@ export function isBlank({ title, body }: JournalText): boolean {
 
 /** Returns empty text for a date without an entry. */
 export async function getJournalText(connection: Connection, date: LocalDate): Promise<JournalText> {
-  const row = await connection.selectFrom('journalEntry').select(['title', 'body']).where('date', '=', date).executeTakeFirst();
+  const row = await connection
+    .selectFrom('journalEntry')
+    .select(['title', 'body'])
+    .where('date', '=', date)
+    .executeTakeFirst();
   return { title: row?.title ?? '', body: row?.body ?? '' };
 }
 
 /** Creates or updates the entry of `date`. Blank text deletes it. */
-export async function saveJournalEntry(connection: Connection, { date, ...text }: JournalText & { date: LocalDate }, context: WriteContext): Promise<void> {
+export async function saveJournalEntry(
+  connection: Connection,
+  { date, ...text }: JournalText & { date: LocalDate },
+  context: WriteContext,
+): Promise<void> {
   if (isBlank(text)) {
     await connection.deleteFrom('journalEntry').where('date', '=', date).execute();
     return;
@@ -44,9 +52,14 @@ export function appendParagraph(body: string, paragraph: string): string {
 }
 
 /** Adds `paragraph` to today's entry unless it is already a line of it. Returns the entry's date. */
-export async function appendToTodayEntry(connection: Connection, paragraph: string, context: WriteContext): Promise<LocalDate> {
+export async function appendToTodayEntry(
+  connection: Connection,
+  paragraph: string,
+  context: WriteContext,
+): Promise<LocalDate> {
   const date = context.today;
   const { title, body } = await getJournalText(connection, date);
-  if (!body.split('\n').includes(paragraph)) await saveJournalEntry(connection, { date, title, body: appendParagraph(body, paragraph) }, context);
+  if (!body.split('\n').includes(paragraph))
+    await saveJournalEntry(connection, { date, title, body: appendParagraph(body, paragraph) }, context);
   return date;
 }

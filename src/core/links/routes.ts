@@ -17,7 +17,8 @@ export function getNotePath(verseId: VerseId): string {
   return `/verses/${verseId}/note`;
 }
 
-export type ItemCollection = 'goals' | 'habits' | 'checklists' | 'deadlines' | 'projects' | 'prayers' | 'reading-plans';
+export type ItemCollection =
+  'goals' | 'habits' | 'checklists' | 'deadlines' | 'projects' | 'prayers' | 'reading-plans';
 
 export function getItemPath(collection: ItemCollection, id: string): string {
   return `/${collection}/${encodeURIComponent(id)}`;

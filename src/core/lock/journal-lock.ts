@@ -19,7 +19,10 @@ export interface JournalLock {
   runWithoutRelocking: <Result>(operation: () => Promise<Result>) => Promise<Result>;
 }
 
-export function createJournalLock({ authentication, clock }: Pick<Services, 'authentication' | 'clock'>, preferenceStore: PreferenceStore): JournalLock {
+export function createJournalLock(
+  { authentication, clock }: Pick<Services, 'authentication' | 'clock'>,
+  preferenceStore: PreferenceStore,
+): JournalLock {
   const changeEmitter = createEventEmitter();
   const isEnabled = (): boolean => preferenceStore.getPreferences().isJournalLockEnabled;
   let isAuthenticated = false;
@@ -44,7 +47,9 @@ export function createJournalLock({ authentication, clock }: Pick<Services, 'aut
 
   async function authenticate(reason: string): Promise<boolean> {
     // An owner who has removed the device's passcode must not be locked out.
-    const isOwner = !(await authentication.hasPasscode()) || (await runWithoutRelocking(() => authentication.authenticate(reason)));
+    const isOwner =
+      !(await authentication.hasPasscode()) ||
+      (await runWithoutRelocking(() => authentication.authenticate(reason)));
     if (isOwner) setAuthenticated(true);
     return isOwner;
   }
@@ -55,7 +60,8 @@ export function createJournalLock({ authentication, clock }: Pick<Services, 'aut
     authorize: async (reason) => !isEnabled() || authenticate(reason),
     async setEnabled(isJournalLockEnabled) {
       if (isJournalLockEnabled && !(await authentication.hasPasscode())) return 'noPasscode';
-      if (!(await authenticate(isJournalLockEnabled ? 'Lock your journal' : 'Turn off the journal lock'))) return 'cancelled';
+      if (!(await authenticate(isJournalLockEnabled ? 'Lock your journal' : 'Turn off the journal lock')))
+        return 'cancelled';
       await preferenceStore.updatePreferences({ isJournalLockEnabled });
       return 'changed';
     },

@@ -1,5 +1,5 @@
-import { createFakeKeyValueStore } from '../../../test/fakes/fake-key-value-store';
 import { loadPreferenceStore } from './preference-store';
+import { createFakeKeyValueStore } from '../../../test/fakes/fake-key-value-store';
 
 test('loads the preferences that an earlier launch stored', async () => {
   const keyValueStore = createFakeKeyValueStore();

@@ -1,6 +1,6 @@
+import { type Preferences, preferencesSchema } from './preferences';
 import { createEventEmitter, type Unsubscribe } from '../../lib/event-emitter';
 import type { KeyValueStore } from '../../services/key-value-store';
-import { type Preferences, preferencesSchema } from './preferences';
 
 const STORAGE_KEY = 'preferences';
 
@@ -26,7 +26,7 @@ export async function loadPreferenceStore(keyValueStore: KeyValueStore): Promise
     getPreferences: () => preferences,
     async updatePreferences(changes) {
       setPreferences({ ...preferences, ...changes });
-await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(preferences));
+      await keyValueStore.setItem(STORAGE_KEY, JSON.stringify(preferences));
     },
     async clearPreferences() {
       await keyValueStore.clear();

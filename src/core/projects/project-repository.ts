@@ -1,8 +1,8 @@
+import type { ProjectValues } from './project-values';
 import type { Connection } from '../../db/database';
 import { toSqlBoolean } from '../../db/sql-boolean';
 import type { WriteContext } from '../time/write-context';
 import type { WithOptionalId } from '../validation/field-schemas';
-import type { ProjectValues } from './project-values';
 
 const ITEM_TABLES = ['goal', 'habit', 'checklist', 'deadline', 'prayerRequest'] as const;
 
@@ -25,7 +25,11 @@ export interface ArchiveChange {
 }
 
 export async function listProjects(connection: Connection): Promise<Project[]> {
-  const rows = await connection.selectFrom('project').select(['id', 'name', 'colour', 'archived']).orderBy('createdAt').execute();
+  const rows = await connection
+    .selectFrom('project')
+    .select(['id', 'name', 'colour', 'archived'])
+    .orderBy('createdAt')
+    .execute();
   return rows.map(({ archived, ...project }) => ({ ...project, isArchived: archived === 1 }));
 }
 
@@ -36,7 +40,11 @@ export async function findProject(connection: Connection, id: string): Promise<P
 export async function countItemsByProject(connection: Connection): Promise<Record<string, ItemCounts>> {
   const countsByProject: Record<string, ItemCounts> = {};
   for (const table of ITEM_TABLES) {
-    const rows = await connection.selectFrom(table).select(({ fn }) => ['projectId', fn.countAll<number>().as('count')]).groupBy('projectId').execute();
+    const rows = await connection
+      .selectFrom(table)
+      .select(({ fn }) => ['projectId', fn.countAll<number>().as('count')])
+      .groupBy('projectId')
+      .execute();
     for (const { projectId, count } of rows) {
       if (projectId !== null) countsByProject[projectId] = { ...countsByProject[projectId], [table]: count };
     }
@@ -44,7 +52,11 @@ export async function countItemsByProject(connection: Connection): Promise<Recor
   return countsByProject;
 }
 
-export async function saveProject(connection: Connection, project: WithOptionalId<ProjectValues>, { createId, now }: WriteContext): Promise<string> {
+export async function saveProject(
+  connection: Connection,
+  project: WithOptionalId<ProjectValues>,
+  { createId, now }: WriteContext,
+): Promise<string> {
   const { id = createId(), name, colour } = project;
   await connection
     .insertInto('project')
@@ -54,12 +66,22 @@ export async function saveProject(connection: Connection, project: WithOptionalI
   return id;
 }
 
-export async function setProjectArchived(connection: Connection, { id, isArchived }: ArchiveChange): Promise<void> {
-  await connection.updateTable('project').set({ archived: toSqlBoolean(isArchived) }).where('id', '=', id).execute();
+export async function setProjectArchived(
+  connection: Connection,
+  { id, isArchived }: ArchiveChange,
+): Promise<void> {
+  await connection
+    .updateTable('project')
+    .set({ archived: toSqlBoolean(isArchived) })
+    .where('id', '=', id)
+    .execute();
 }
 
 /** Items that are kept become unassigned through their foreign key. */
-export async function deleteProject(connection: Connection, { id, deletesItems }: { id: string; deletesItems: boolean }): Promise<void> {
+export async function deleteProject(
+  connection: Connection,
+  { id, deletesItems }: { id: string; deletesItems: boolean },
+): Promise<void> {
   for (const table of deletesItems ? ITEM_TABLES : []) {
     await connection.deleteFrom(table).where('projectId', '=', id).execute();
   }

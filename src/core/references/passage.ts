@@ -28,9 +28,19 @@ export function formatPassage({ startId, endId }: Passage): string {
 }
 
 /** Returns null for a verse number that only another translation uses. */
-export async function getPassagePreview(connection: Connection, passage: Passage): Promise<PassagePreview | null> {
+export async function getPassagePreview(
+  connection: Connection,
+  passage: Passage,
+): Promise<PassagePreview | null> {
   const listVerses = (column: 'displayId' | 'verseId') =>
-    connection.selectFrom('verseText').select(['verseId', 'text']).where(column, '>=', passage.startId).where(column, '<=', passage.endId).orderBy(column).limit(MAX_PREVIEW_VERSE_COUNT + 1).execute();
+    connection
+      .selectFrom('verseText')
+      .select(['verseId', 'text'])
+      .where(column, '>=', passage.startId)
+      .where(column, '<=', passage.endId)
+      .orderBy(column)
+      .limit(MAX_PREVIEW_VERSE_COUNT + 1)
+      .execute();
   const displayedVerses = await listVerses('displayId');
   const verses = displayedVerses.length > 0 ? displayedVerses : await listVerses('verseId');
 

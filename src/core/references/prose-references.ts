@@ -1,6 +1,6 @@
-import { BOOKS } from '../bible/books';
 import type { Passage } from './passage';
 import { parseReferences } from './reference-parser';
+import { BOOKS } from '../bible/books';
 
 const ORDINAL = String.raw`(?:[1-3](?:st|nd|rd)? ?|(?:i{1,3}|first|second|third) )`;
 const NUMBERED_BOOK = String.raw`${ORDINAL}(?:sa|ki|kg|ch|co|th|ti|pe|pt|jo|jn)[a-z]*`;
@@ -15,16 +15,21 @@ const CANDIDATE_PATTERN = new RegExp(
 
 const BOOK_NAMES = new Set([...BOOKS.map(({ name }) => name.toLowerCase()), 'psalm', 'song of songs']);
 /** Abbreviations of books that are far more often words, months or names. */
-const COMMON_WORD_PATTERN = /^(act|am|da|dan|ex|ha|he|ho|is|jam|jo|joe|jon|josh|la|ma|man|mar|mic|number|re|so|son|song)$/;
+const COMMON_WORD_PATTERN =
+  /^(act|am|da|dan|ex|ha|he|ho|is|jam|jo|joe|jon|josh|la|ma|man|mar|mic|number|re|so|son|song)$/;
 /** Book names that are also first names or ordinary words. */
-const AMBIGUOUS_NAME_PATTERN = /^(acts|amos|daniel|esther|ezra|james|job|joel|john|jonah|joshua|jude|judges|luke|mark|matthew|micah|numbers|ruth|titus)$/;
-const READING_CUE_PATTERN = /(\b((re)?read(ing)?|stud(y|ied|ying)|memori[sz]\w+|finished|in|through|(sermon|preached|meditat\w+) on):? +|\()$/i;
+const AMBIGUOUS_NAME_PATTERN =
+  /^(acts|amos|daniel|esther|ezra|james|job|joel|john|jonah|joshua|jude|judges|luke|mark|matthew|micah|numbers|ruth|titus)$/;
+const READING_CUE_PATTERN =
+  /(\b((re)?read(ing)?|stud(y|ied|ying)|memori[sz]\w+|finished|in|through|(sermon|preached|meditat\w+) on):? +|\()$/i;
 const QUANTITY_PATTERN = /^ *(%|(times?|more|(minute|hour|day|week|month|year)s?)\b)/i;
 const CLOCK_SUFFIX_PATTERN = /^ ?[ap]\.?m\b/i;
 
 /** Returns the distinct passages that `text` cites, and ignores prose such as "met Mark 2 times". */
 export function findCitedPassages(text: string): Passage[] {
-  const passages = [...text.matchAll(CANDIDATE_PATTERN)].filter((match) => isCitation(match, text)).flatMap(([candidate]) => parseReferences(candidate));
+  const passages = [...text.matchAll(CANDIDATE_PATTERN)]
+    .filter((match) => isCitation(match, text))
+    .flatMap(([candidate]) => parseReferences(candidate));
   return [...new Map(passages.map((passage) => [`${passage.startId}-${passage.endId}`, passage])).values()];
 }
 
@@ -36,10 +41,15 @@ function isCitation(match: RegExpExecArray, text: string): boolean {
 
   // A full name takes no full stop, so that one ends a sentence.
   if (CLOCK_SUFFIX_PATTERN.test(textAfter) || (fullStop && BOOK_NAMES.has(name))) return false;
-  if (verse) return !COMMON_WORD_PATTERN.test(name) || (typedName !== name && (name.length > 2 || name === 'ex' || fullStop !== ''));
+  if (verse)
+    return (
+      !COMMON_WORD_PATTERN.test(name) ||
+      (typedName !== name && (name.length > 2 || name === 'ex' || fullStop !== ''))
+    );
 
   const isNumberedBook = /^[1-3] ?[A-Z]/.test(typedName);
-  if (!(BOOK_NAMES.has(name) || isNumberedBook || typedName === 'Ps') || QUANTITY_PATTERN.test(textAfter)) return false;
+  if (!(BOOK_NAMES.has(name) || isNumberedBook || typedName === 'Ps') || QUANTITY_PATTERN.test(textAfter))
+    return false;
   const isAloneOnLine = /(^|\n) *$/.test(textBefore) && /^[ .]*(\n|$)/.test(textAfter);
   return !AMBIGUOUS_NAME_PATTERN.test(name) || READING_CUE_PATTERN.test(textBefore) || isAloneOnLine;
 }

@@ -1,5 +1,5 @@
-import type { Services } from '../../services/services';
 import { type CurrentTime, getCurrentTime } from './current-time';
+import type { Services } from '../../services/services';
 
 /** The timestamps and ids for one write. Repositories take it as their last parameter. */
 export interface WriteContext extends CurrentTime {

@@ -11,7 +11,10 @@ export interface HighlightedVerse extends Verse {
 }
 
 /** Returns the newest highlights first. */
-export async function listHighlightedVerses(connection: Connection, limit: number): Promise<HighlightedVerse[]> {
+export async function listHighlightedVerses(
+  connection: Connection,
+  limit: number,
+): Promise<HighlightedVerse[]> {
   const rows = await connection
     .selectFrom('highlight')
     .leftJoin('verseText', 'verseText.verseId', 'highlight.verseId')
@@ -24,8 +27,15 @@ export async function listHighlightedVerses(connection: Connection, limit: numbe
 }
 
 /** A null `colour` removes the highlights. */
-export async function setHighlights(connection: Connection, { verseIds, colour }: { verseIds: VerseId[]; colour: HighlightColour | null }, { now }: WriteContext): Promise<void> {
+export async function setHighlights(
+  connection: Connection,
+  { verseIds, colour }: { verseIds: VerseId[]; colour: HighlightColour | null },
+  { now }: WriteContext,
+): Promise<void> {
   await connection.deleteFrom('highlight').where('verseId', 'in', verseIds).execute();
   if (colour === null) return;
-  await connection.insertInto('highlight').values(verseIds.map((verseId) => ({ verseId, colour, createdAt: now }))).execute();
+  await connection
+    .insertInto('highlight')
+    .values(verseIds.map((verseId) => ({ verseId, colour, createdAt: now })))
+    .execute();
 }

@@ -20,16 +20,29 @@ export async function listPinnedVerses(connection: Connection): Promise<PinnedVe
 }
 
 export async function isVersePinned(connection: Connection, verseId: VerseId): Promise<boolean> {
-  return (await connection.selectFrom('pin').select('id').where('verseId', '=', verseId).executeTakeFirst()) !== undefined;
+  return (
+    (await connection.selectFrom('pin').select('id').where('verseId', '=', verseId).executeTakeFirst()) !==
+    undefined
+  );
 }
 
 /** A new pin comes first. Pinning a pinned verse changes nothing. */
-export async function setVersePinned(connection: Connection, { verseId, isPinned }: { verseId: VerseId; isPinned: boolean }, { createId, now }: WriteContext): Promise<void> {
+export async function setVersePinned(
+  connection: Connection,
+  { verseId, isPinned }: { verseId: VerseId; isPinned: boolean },
+  { createId, now }: WriteContext,
+): Promise<void> {
   if (!isPinned) {
     await connection.deleteFrom('pin').where('verseId', '=', verseId).execute();
   } else if (!(await isVersePinned(connection, verseId))) {
-    await connection.updateTable('pin').set({ sortOrder: sql`sort_order + 1` }).execute();
-    await connection.insertInto('pin').values({ id: createId(), verseId, sortOrder: 0, createdAt: now }).execute();
+    await connection
+      .updateTable('pin')
+      .set({ sortOrder: sql`sort_order + 1` })
+      .execute();
+    await connection
+      .insertInto('pin')
+      .values({ id: createId(), verseId, sortOrder: 0, createdAt: now })
+      .execute();
   }
 }
 

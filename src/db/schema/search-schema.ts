@@ -6,7 +6,10 @@ import { APOSTROPHES, HYPHENS, LIGATURE_EXPANSIONS } from '../../lib/search-char
  */
 export const SEARCH_INDEX_DEFINITION = `fts5(split, joined, content = '', columnsize = 0, tokenize = 'unicode61 remove_diacritics 2')`;
 
-function buildReplaceSql(expression: string, replacements: [original: string, replacement: string][]): string {
+function buildReplaceSql(
+  expression: string,
+  replacements: [original: string, replacement: string][],
+): string {
   return replacements.reduce(
     (sql, [original, replacement]) => `replace(${sql}, char(${original.codePointAt(0)}), '${replacement}')`,
     expression,
@@ -16,7 +19,10 @@ function buildReplaceSql(expression: string, replacements: [original: string, re
 /** Returns a SELECT of the `rowid`, `split` and `joined` of an index row. All parameters are SQL. */
 export function buildIndexRowSql(rowId: string, text: string, fromClause = ''): string {
   const split = buildReplaceSql(text, Object.entries(LIGATURE_EXPANSIONS));
-  const joined = buildReplaceSql('split', [...HYPHENS, ...APOSTROPHES].map((character) => [character, '']));
+  const joined = buildReplaceSql(
+    'split',
+    [...HYPHENS, ...APOSTROPHES].map((character) => [character, '']),
+  );
   // OFFSET prevents subquery flattening, which would evaluate `split` three times.
   return `SELECT id, split, nullif(${joined}, split)
     FROM (SELECT ${rowId} AS id, ${split} AS split ${fromClause} LIMIT -1 OFFSET 0)`;
@@ -39,6 +45,9 @@ export const SEARCH_SCHEMA = [
   `CREATE VIRTUAL TABLE verse_search USING ${SEARCH_INDEX_DEFINITION};`,
   buildIndexSchema('note_search', 'verse_note', (row) => buildIndexRowSql(`${row}.verse_id`, `${row}.body`)),
   buildIndexSchema('journal_search', 'journal_entry', (row) =>
-    buildIndexRowSql(`CAST(replace(${row}.date, '-', '') AS INTEGER)`, `concat(${row}.title, ' ', ${row}.body)`),
+    buildIndexRowSql(
+      `CAST(replace(${row}.date, '-', '') AS INTEGER)`,
+      `concat(${row}.title, ' ', ${row}.body)`,
+    ),
   ),
 ].join('');

@@ -3,6 +3,10 @@ import Bookmark from 'lucide-react-native/icons/bookmark';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
+import { BookList } from './book-list';
+import { ReadingShortcuts } from './reading-shortcuts';
+import { TranslationButton } from './translation-button';
+import { TranslationPrompt } from './translation-prompt';
 import { BOOKS, filterBooksByName, getBook, type Testament } from '../../core/bible/books';
 import { toVerseRef } from '../../core/bible/verse-ref';
 import { useActiveTranslation } from '../../hooks/use-active-translation';
@@ -15,10 +19,6 @@ import { SearchField } from '../../ui/search-field';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Column } from '../../ui/stack';
 import { TabHeader } from '../../ui/top-bar';
-import { BookList } from './book-list';
-import { ReadingShortcuts } from './reading-shortcuts';
-import { TranslationButton } from './translation-button';
-import { TranslationPrompt } from './translation-prompt';
 
 const TESTAMENT_OPTIONS = [
   { value: 'old', label: 'Old Testament' },
@@ -34,7 +34,11 @@ export function BookListScreen(): ReactNode {
         actions={
           <>
             {translation && <TranslationButton translation={translation} />}
-            <IconButton icon={Bookmark} label="Notes, highlights and pins" onPress={() => router.push('/verses')} />
+            <IconButton
+              icon={Bookmark}
+              label="Notes, highlights and pins"
+              onPress={() => router.push('/verses')}
+            />
           </>
         }
       />
@@ -57,13 +61,24 @@ function BookBrowser(): ReactNode {
   return (
     <>
       <Column style={screenStyles.toolbar}>
-        <SearchField label="Find a book, reference or words" placeholder="Book, reference or words" value={filterText} onChangeText={setFilterText} onSubmitEditing={openSearch} />
+        <SearchField
+          label="Find a book, reference or words"
+          placeholder="Book, reference or words"
+          value={filterText}
+          onChangeText={setFilterText}
+          onSubmitEditing={openSearch}
+        />
       </Column>
       <ScreenScrollView>
         {query === '' ? (
           <>
             <ReadingShortcuts />
-            <SegmentedControl label="Testament" options={TESTAMENT_OPTIONS} value={testament} onChange={setTestament} />
+            <SegmentedControl
+              label="Testament"
+              options={TESTAMENT_OPTIONS}
+              value={testament}
+              onChange={setTestament}
+            />
             <BookList books={BOOKS.filter((book) => book.testament === testament)} />
           </>
         ) : (

@@ -19,7 +19,15 @@ export function BookList({ books }: { books: readonly Book[] }): ReactNode {
     <Field key={division} label={division}>
       <CardList>
         {divisionBooks.map((book) => (
-          <ListRow key={book.number} title={book.name} titleVariant="prose" value={describeBook(book)} onPress={() => router.push(book.chapterCount === 1 ? `/bible/${book.number}/1` : `/bible/${book.number}`)} />
+          <ListRow
+            key={book.number}
+            title={book.name}
+            titleVariant="prose"
+            value={describeBook(book)}
+            onPress={() =>
+              router.push(book.chapterCount === 1 ? `/bible/${book.number}/1` : `/bible/${book.number}`)
+            }
+          />
         ))}
       </CardList>
     </Field>

@@ -20,8 +20,25 @@ export function ChapterFooter({ chapter, onOpenChapter }: ChapterFooterProps): R
   return (
     <Column gap="md" style={styles.footer}>
       <Row gap="sm" wrap>
-        {previousChapter && <Button size="small" variant="muted" icon={ChevronLeft} label={getChapterLabel(previousChapter)} onPress={() => onOpenChapter(previousChapter)} />}
-        {nextChapter && <Button size="small" variant="muted" trailingIcon={ChevronRight} label={getChapterLabel(nextChapter)} onPress={() => onOpenChapter(nextChapter)} style={styles.nextButton} />}
+        {previousChapter && (
+          <Button
+            size="small"
+            variant="muted"
+            icon={ChevronLeft}
+            label={getChapterLabel(previousChapter)}
+            onPress={() => onOpenChapter(previousChapter)}
+          />
+        )}
+        {nextChapter && (
+          <Button
+            size="small"
+            variant="muted"
+            trailingIcon={ChevronRight}
+            label={getChapterLabel(nextChapter)}
+            onPress={() => onOpenChapter(nextChapter)}
+            style={styles.nextButton}
+          />
+        )}
       </Row>
     </Column>
   );

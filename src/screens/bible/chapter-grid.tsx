@@ -22,8 +22,17 @@ export function ChapterGrid({ book, currentChapter, onSelect }: ChapterGridProps
       {listChapters(book).map((ref) => {
         return (
           <View key={ref.chapter} style={styles.cell}>
-            <Card aria-label={`Chapter ${ref.chapter}`} onPress={() => onSelect(ref)} style={[styles.tile, ref.chapter === currentChapter && { borderColor: colors.primary, borderWidth: 2 }]}>
-              <Text weight="medium" isCompact>{ref.chapter}</Text>
+            <Card
+              aria-label={`Chapter ${ref.chapter}`}
+              onPress={() => onSelect(ref)}
+              style={[
+                styles.tile,
+                ref.chapter === currentChapter && { borderColor: colors.primary, borderWidth: 2 },
+              ]}
+            >
+              <Text weight="medium" isCompact>
+                {ref.chapter}
+              </Text>
             </Card>
           </View>
         );

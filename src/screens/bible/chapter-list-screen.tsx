@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ChapterGrid } from './chapter-grid';
 import { BackBar } from '../../components/back-bar';
 import { ScreenTitle } from '../../components/detail-screen';
 import { NotFoundScreen } from '../../components/not-found-screen';
@@ -8,7 +9,6 @@ import { findBook } from '../../core/bible/books';
 import { getChapterPath } from '../../core/links/routes';
 import { useFormatter } from '../../hooks/use-formatter';
 import { Screen, ScreenScrollView } from '../../ui/screen';
-import { ChapterGrid } from './chapter-grid';
 
 export function ChapterListScreen(): ReactNode {
   const { formatCount } = useFormatter();
@@ -20,7 +20,10 @@ export function ChapterListScreen(): ReactNode {
       <BackBar />
       <ScreenScrollView>
         <ScreenTitle title={book.name} subtitle={formatCount(book.chapterCount, 'chapter')} />
-        <ChapterGrid book={book.number} onSelect={(chapter) => router.push(getChapterPath(chapter, 'bible'))} />
+        <ChapterGrid
+          book={book.number}
+          onSelect={(chapter) => router.push(getChapterPath(chapter, 'bible'))}
+        />
       </ScreenScrollView>
     </Screen>
   );

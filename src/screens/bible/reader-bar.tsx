@@ -5,6 +5,9 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
+import { ChapterGrid } from './chapter-grid';
+import { ReaderOptionsSheet } from './reader-options-sheet';
+import { TranslationButton } from './translation-button';
 import { goBack } from '../../components/navigation';
 import { type ChapterRef, getBook, getChapterLabel } from '../../core/bible/books';
 import type { Translation } from '../../core/bible/translation-repository';
@@ -12,9 +15,6 @@ import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Sheet } from '../../ui/sheet';
 import { TopBar } from '../../ui/top-bar';
-import { ChapterGrid } from './chapter-grid';
-import { ReaderOptionsSheet } from './reader-options-sheet';
-import { TranslationButton } from './translation-button';
 
 interface ReaderBarProps {
   chapter: ChapterRef;
@@ -32,20 +32,49 @@ export function ReaderBar({ chapter, translation, isPushed, onOpenChapter }: Rea
       <TopBar
         actions={
           <>
-            {!isPushed && <IconButton icon={Search} label="Search" onPress={() => router.push('/search?scope=bible')} />}
+            {!isPushed && (
+              <IconButton icon={Search} label="Search" onPress={() => router.push('/search?scope=bible')} />
+            )}
             <IconButton icon={ALargeSmall} label="Reader options" onPress={() => setOpenSheet('options')} />
           </>
         }
       >
         {isPushed && <IconButton icon={ChevronLeft} label="Back" onPress={goBack} />}
-        <Button size="small" variant="muted" label={getChapterLabel(chapter)} accessibilityHint="Choose a chapter" trailingIcon={ChevronDown} onPress={() => setOpenSheet('chapters')} style={{ flexShrink: 1 }} />
+        <Button
+          size="small"
+          variant="muted"
+          label={getChapterLabel(chapter)}
+          accessibilityHint="Choose a chapter"
+          trailingIcon={ChevronDown}
+          onPress={() => setOpenSheet('chapters')}
+          style={{ flexShrink: 1 }}
+        />
         <TranslationButton translation={translation} />
       </TopBar>
       {openSheet === 'options' && <ReaderOptionsSheet translationId={translation.id} onClose={closeSheet} />}
       {openSheet === 'chapters' && (
         <Sheet title={getBook(chapter.book).name} onClose={closeSheet}>
-          {!isPushed && <Button size="small" variant="muted" icon={ChevronLeft} label="All books" style={{ alignSelf: 'flex-start' }} onPress={() => { closeSheet(); router.dismissTo('/bible'); }} />}
-          <ChapterGrid book={chapter.book} currentChapter={chapter.chapter} onSelect={(selectedChapter) => { closeSheet(); onOpenChapter(selectedChapter); }} />
+          {!isPushed && (
+            <Button
+              size="small"
+              variant="muted"
+              icon={ChevronLeft}
+              label="All books"
+              style={{ alignSelf: 'flex-start' }}
+              onPress={() => {
+                closeSheet();
+                router.dismissTo('/bible');
+              }}
+            />
+          )}
+          <ChapterGrid
+            book={chapter.book}
+            currentChapter={chapter.chapter}
+            onSelect={(selectedChapter) => {
+              closeSheet();
+              onOpenChapter(selectedChapter);
+            }}
+          />
         </Sheet>
       )}
     </>

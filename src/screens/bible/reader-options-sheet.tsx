@@ -23,7 +23,13 @@ const LAYOUT_OPTIONS = [
   { value: 'verse', label: 'Verse by verse' },
 ] as const;
 
-export function ReaderOptionsSheet({ translationId, onClose }: { translationId: string; onClose: () => void }): ReactNode {
+export function ReaderOptionsSheet({
+  translationId,
+  onClose,
+}: {
+  translationId: string;
+  onClose: () => void;
+}): ReactNode {
   const updatePreferences = useUpdatePreferences();
   const fontSize = usePreference('readerFontSize');
   const layouts = usePreference('readerLayouts');
@@ -34,20 +40,41 @@ export function ReaderOptionsSheet({ translationId, onClose }: { translationId: 
   return (
     <Sheet title="Reader options" onClose={onClose}>
       {!isScreenReaderEnabled && (
-        <SegmentedControl label="Layout" options={LAYOUT_OPTIONS} value={layout} onChange={(value) => updatePreferences({ readerLayouts: { ...layouts, [translationId]: value } })} />
+        <SegmentedControl
+          label="Layout"
+          options={LAYOUT_OPTIONS}
+          value={layout}
+          onChange={(value) => updatePreferences({ readerLayouts: { ...layouts, [translationId]: value } })}
+        />
       )}
       <CardList>
         <ListRow
           title="Text size"
           trailing={
             <Row gap="sm">
-              <IconButton icon={Minus} label="Smaller text" disabled={fontSize <= MIN_FONT_SIZE} onPress={() => updatePreferences({ readerFontSize: fontSize - FONT_SIZE_STEP })} />
-              <Text weight="medium" isCompact aria-live="polite">{fontSize}</Text>
-              <IconButton icon={Plus} label="Larger text" disabled={fontSize >= MAX_FONT_SIZE} onPress={() => updatePreferences({ readerFontSize: fontSize + FONT_SIZE_STEP })} />
+              <IconButton
+                icon={Minus}
+                label="Smaller text"
+                disabled={fontSize <= MIN_FONT_SIZE}
+                onPress={() => updatePreferences({ readerFontSize: fontSize - FONT_SIZE_STEP })}
+              />
+              <Text weight="medium" isCompact aria-live="polite">
+                {fontSize}
+              </Text>
+              <IconButton
+                icon={Plus}
+                label="Larger text"
+                disabled={fontSize >= MAX_FONT_SIZE}
+                onPress={() => updatePreferences({ readerFontSize: fontSize + FONT_SIZE_STEP })}
+              />
             </Row>
           }
         />
-        <SwitchRow title="Words of Jesus in red" isOn={showsWordsOfJesusInRed} onChange={(isOn) => updatePreferences({ showsWordsOfJesusInRed: isOn })} />
+        <SwitchRow
+          title="Words of Jesus in red"
+          isOn={showsWordsOfJesusInRed}
+          onChange={(isOn) => updatePreferences({ showsWordsOfJesusInRed: isOn })}
+        />
       </CardList>
     </Sheet>
   );

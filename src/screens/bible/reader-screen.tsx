@@ -2,6 +2,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { ChapterFooter } from './chapter-footer';
+import { ReaderBar } from './reader-bar';
+import { TranslationPrompt } from './translation-prompt';
 import { BackBar } from '../../components/back-bar';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { ScriptureReader } from '../../components/reader/scripture-reader';
@@ -13,9 +16,6 @@ import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useUpdatePreferences } from '../../hooks/use-preference';
 import { Screen } from '../../ui/screen';
 import { Column } from '../../ui/stack';
-import { ChapterFooter } from './chapter-footer';
-import { ReaderBar } from './reader-bar';
-import { TranslationPrompt } from './translation-prompt';
 
 const MIN_SWIPE_DISTANCE = 60;
 /** Left free for the system's back gesture. */
@@ -37,7 +37,11 @@ function ReaderRoute({ isPushed }: { isPushed: boolean }): ReactNode {
   if (!isExistingChapter(chapterRef)) return <NotFoundScreen title="That passage isn’t in the Bible." />;
   return (
     <Screen omittedInset={isPushed ? undefined : 'bottom'}>
-      <ChapterReader chapterRef={chapterRef} verseId={isExistingVerse(verseRef) ? toVerseId(verseRef) : undefined} isPushed={isPushed} />
+      <ChapterReader
+        chapterRef={chapterRef}
+        verseId={isExistingVerse(verseRef) ? toVerseId(verseRef) : undefined}
+        isPushed={isPushed}
+      />
     </Screen>
   );
 }
@@ -59,7 +63,11 @@ function ChapterReader({ chapterRef, verseId, isPushed }: ChapterReaderProps): R
     async (connection) => {
       // The translation can print a linked verse in another chapter.
       const displayedRef = verseId ? toVerseRef((await getVerse(connection, verseId)).displayId) : chapterRef;
-      return { verseId, translation: await getActiveTranslation(connection), chapters: [await getChapter(connection, displayedRef)] };
+      return {
+        verseId,
+        translation: await getActiveTranslation(connection),
+        chapters: [await getChapter(connection, displayedRef)],
+      };
     },
     { keepsPreviousData: true },
   );
@@ -95,7 +103,12 @@ function ChapterReader({ chapterRef, verseId, isPushed }: ChapterReaderProps): R
 
   return (
     <>
-      <ReaderBar chapter={chapter} translation={page.translation} isPushed={isPushed} onOpenChapter={openChapter} />
+      <ReaderBar
+        chapter={chapter}
+        translation={page.translation}
+        isPushed={isPushed}
+        onOpenChapter={openChapter}
+      />
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">
         <Column fill collapsable={false}>
           <ScriptureReader
@@ -105,7 +118,9 @@ function ChapterReader({ chapterRef, verseId, isPushed }: ChapterReaderProps): R
             initialVerseId={page.verseId}
             footer={<ChapterFooter chapter={chapter} onOpenChapter={openChapter} />}
             onOpenChapter={openChapter}
-            onReadVerse={tracksPosition ? (lastReadVerseId) => updatePreferences({ lastReadVerseId }) : undefined}
+            onReadVerse={
+              tracksPosition ? (lastReadVerseId) => updatePreferences({ lastReadVerseId }) : undefined
+            }
           />
         </Column>
       </GestureDetector>

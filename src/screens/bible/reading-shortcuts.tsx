@@ -21,7 +21,12 @@ export function ReadingShortcuts(): ReactNode {
   return (
     <CardList>
       {lastReadVerse && (
-        <ListRow icon={BookOpen} title="Continue reading" value={formatVerseLabel(lastReadVerse.displayId)} onPress={() => router.push(getVersePath(lastReadVerse.verseId, 'bible'))} />
+        <ListRow
+          icon={BookOpen}
+          title="Continue reading"
+          value={formatVerseLabel(lastReadVerse.displayId)}
+          onPress={() => router.push(getVersePath(lastReadVerse.verseId, 'bible'))}
+        />
       )}
     </CardList>
   );

@@ -4,6 +4,18 @@ import type { ReactNode } from 'react';
 import type { Translation } from '../../core/bible/translation-repository';
 import { Button } from '../../ui/button';
 
-export function TranslationButton({ translation: { abbreviation } }: { translation: Translation }): ReactNode {
-  return <Button size="small" variant="muted" label={abbreviation} aria-label={`Translation: ${abbreviation}`} onPress={() => router.push('/settings/translation')} />;
+export function TranslationButton({
+  translation: { abbreviation },
+}: {
+  translation: Translation;
+}): ReactNode {
+  return (
+    <Button
+      size="small"
+      variant="muted"
+      label={abbreviation}
+      aria-label={`Translation: ${abbreviation}`}
+      onPress={() => router.push('/settings/translation')}
+    />
+  );
 }

@@ -20,7 +20,11 @@ import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
 
 export function ChecklistDetailScreen(): ReactNode {
-  return <ItemRoute noun="checklist" find={findChecklist}>{(checklist) => <ChecklistDetail checklist={checklist} />}</ItemRoute>;
+  return (
+    <ItemRoute noun="checklist" find={findChecklist}>
+      {(checklist) => <ChecklistDetail checklist={checklist} />}
+    </ItemRoute>
+  );
 }
 
 function ChecklistDetail({ checklist }: { checklist: Checklist }): ReactNode {
@@ -31,22 +35,39 @@ function ChecklistDetail({ checklist }: { checklist: Checklist }): ReactNode {
   const deleteAction = useDeleteAction(checklist, deleteChecklist, 'Its items are deleted with it.');
   const editPath = getFormPath('checklists', id);
 
-  const itemRows = items.length > 0
-    ? items.map((item) => <ChecklistItemRow key={item.id} item={item} />)
-    : [<ListRow key="add" icon={Plus} title="Add the first item" onPress={() => router.navigate(editPath)} />];
-  const resetRows = nextResetDate === null ? [] : [
-    <ListRow key="last" title="Last reset" value={formatInstant(lastResetAt)} />,
-    <ListRow key="next" title="Next reset" value={formatRelativeDate(nextResetDate, today)} />,
-  ];
+  const itemRows =
+    items.length > 0
+      ? items.map((item) => <ChecklistItemRow key={item.id} item={item} />)
+      : [
+          <ListRow
+            key="add"
+            icon={Plus}
+            title="Add the first item"
+            onPress={() => router.navigate(editPath)}
+          />,
+        ];
+  const resetRows =
+    nextResetDate === null
+      ? []
+      : [
+          <ListRow key="last" title="Last reset" value={formatInstant(lastResetAt)} />,
+          <ListRow key="next" title="Next reset" value={formatRelativeDate(nextResetDate, today)} />,
+        ];
 
   return (
     <Screen>
       <BackBar actions={<ItemActions editPath={editPath} menuActions={[deleteAction]} />} />
       <SectionedList
-        ListHeaderComponent={<ScreenTitle title={title} subtitle={<ChecklistCaption checklist={checklist} variant="label" />} />}
+        ListHeaderComponent={
+          <ScreenTitle title={title} subtitle={<ChecklistCaption checklist={checklist} variant="label" />} />
+        }
         ListHeaderComponentStyle={screenStyles.listHeader}
         sections={[
-          { key: 'items', header: <SectionHeader title="Items" detail={formatChecklistCount(checklist)} />, rows: itemRows },
+          {
+            key: 'items',
+            header: <SectionHeader title="Items" detail={formatChecklistCount(checklist)} />,
+            rows: itemRows,
+          },
           { key: 'resets', rows: resetRows },
         ]}
       />

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { ChecklistItemsField } from './checklist-items-field';
 import { FormScreen } from '../../components/form-screen';
 import { FormRoute } from '../../components/item-route';
 import { ProjectField } from '../../components/project-field';
@@ -11,7 +12,6 @@ import { useServices } from '../../hooks/use-services';
 import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-text-field';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { ChecklistItemsField } from './checklist-items-field';
 
 const RECURRENCE_OPTIONS = [
   { value: 'none', label: 'Never' },
@@ -21,30 +21,66 @@ const RECURRENCE_OPTIONS = [
 ] as const;
 
 export function ChecklistFormScreen(): ReactNode {
-  return <FormRoute noun="checklist" find={findChecklist}>{(checklist, projectId) => <ChecklistForm checklist={checklist} projectId={projectId} />}</FormRoute>;
+  return (
+    <FormRoute noun="checklist" find={findChecklist}>
+      {(checklist, projectId) => <ChecklistForm checklist={checklist} projectId={projectId} />}
+    </FormRoute>
+  );
 }
 
-function ChecklistForm({ checklist, projectId }: { checklist?: Checklist; projectId: string | null }): ReactNode {
+function ChecklistForm({
+  checklist,
+  projectId,
+}: {
+  checklist?: Checklist;
+  projectId: string | null;
+}): ReactNode {
   const [firstItemId] = useState(useServices().createId);
   const form = useForm({
     resolver: zodResolver(checklistValuesSchema),
-    defaultValues: checklist ?? { title: '', recurrence: 'none' as const, items: [{ id: firstItemId, text: '' }], projectId },
+    defaultValues: checklist ?? {
+      title: '',
+      recurrence: 'none' as const,
+      items: [{ id: firstItemId, text: '' }],
+      projectId,
+    },
   });
   const { control } = form;
 
   return (
-    <FormScreen title={checklist ? 'Edit checklist' : 'New checklist'} form={form} save={(connection, values, context) => saveChecklist(connection, { ...values, id: checklist?.id }, context)}>
-      <FormTextField control={control} name="title" label="Title" placeholder="Evening routine" autoFocus={!checklist} />
+    <FormScreen
+      title={checklist ? 'Edit checklist' : 'New checklist'}
+      form={form}
+      save={(connection, values, context) =>
+        saveChecklist(connection, { ...values, id: checklist?.id }, context)
+      }
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Evening routine"
+        autoFocus={!checklist}
+      />
       <Controller
         control={control}
         name="recurrence"
         render={({ field }) => (
           <Field label="Resets">
-            <SegmentedControl label="Resets" options={RECURRENCE_OPTIONS} value={field.value} onChange={field.onChange} />
+            <SegmentedControl
+              label="Resets"
+              options={RECURRENCE_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
           </Field>
         )}
       />
-      <Controller control={control} name="items" render={({ field }) => <ChecklistItemsField items={field.value} onChange={field.onChange} />} />
+      <Controller
+        control={control}
+        name="items"
+        render={({ field }) => <ChecklistItemsField items={field.value} onChange={field.onChange} />}
+      />
       <ProjectField />
     </FormScreen>
   );

@@ -15,7 +15,13 @@ import { spacing } from '../../ui/tokens';
 
 type Items = ChecklistValues['items'];
 
-export function ChecklistItemsField({ items, onChange }: { items: Items; onChange: (items: Items) => void }): ReactNode {
+export function ChecklistItemsField({
+  items,
+  onChange,
+}: {
+  items: Items;
+  onChange: (items: Items) => void;
+}): ReactNode {
   const { createId } = useServices();
   const [newItemId, setNewItemId] = useState<string>();
 
@@ -40,15 +46,29 @@ export function ChecklistItemsField({ items, onChange }: { items: Items; onChang
               autoFocus={id === newItemId}
               enterKeyHint="next"
               submitBehavior="submit"
-              onChangeText={(nextText) => onChange(items.map((item) => (item.id === id ? { ...item, text: nextText } : item)))}
+              onChangeText={(nextText) =>
+                onChange(items.map((item) => (item.id === id ? { ...item, text: nextText } : item)))
+              }
               onSubmitEditing={() => text.trim() !== '' && insertItem(index + 1)}
               style={styles.input}
             />
-            <IconButton icon={X} variant="plain" label={`Remove item ${index + 1}`} onPress={() => onChange(items.filter((item) => item.id !== id))} />
+            <IconButton
+              icon={X}
+              variant="plain"
+              label={`Remove item ${index + 1}`}
+              onPress={() => onChange(items.filter((item) => item.id !== id))}
+            />
           </Row>
         )}
       />
-      <Button size="small" variant="tonal" icon={Plus} label="Add item" onPress={() => insertItem(items.length)} style={styles.addButton} />
+      <Button
+        size="small"
+        variant="tonal"
+        icon={Plus}
+        label="Add item"
+        onPress={() => insertItem(items.length)}
+        style={styles.addButton}
+      />
     </Field>
   );
 }

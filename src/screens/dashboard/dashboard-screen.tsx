@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { buildDashboardSections } from './dashboard-sections';
 import { DailyVerseCard } from '../../components/daily-verse-card';
 import { getDashboard } from '../../core/dashboard/dashboard-repository';
 import { useCurrentTime } from '../../hooks/use-current-time';
@@ -16,14 +17,22 @@ import { SectionedList } from '../../ui/sectioned-list';
 import { Column } from '../../ui/stack';
 import { sizes } from '../../ui/tokens';
 import { TabHeader } from '../../ui/top-bar';
-import { buildDashboardSections } from './dashboard-sections';
 
-const GREETINGS: Record<DayPeriod, string> = { morning: 'Good morning', day: 'Good afternoon', evening: 'Good evening', night: 'Good evening' };
+const GREETINGS: Record<DayPeriod, string> = {
+  morning: 'Good morning',
+  day: 'Good afternoon',
+  evening: 'Good evening',
+  night: 'Good evening',
+};
 
 export function DashboardScreen(): ReactNode {
   const { today, time, timeZone } = useCurrentTime();
   const { formatDate } = useFormatter();
-  const dashboard = useDatabaseQuery(['dashboard', today, timeZone], (connection) => getDashboard(connection, { today, timeZone }), { keepsPreviousData: true });
+  const dashboard = useDatabaseQuery(
+    ['dashboard', today, timeZone],
+    (connection) => getDashboard(connection, { today, timeZone }),
+    { keepsPreviousData: true },
+  );
 
   return (
     <Screen omittedInset="bottom">

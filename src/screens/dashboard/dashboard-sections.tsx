@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
 import Feather from 'lucide-react-native/icons/feather';
 
+import { PinnedVerses } from './pinned-verses';
+import { TodayHabitRow } from './today-habit-row';
+import { WelcomeCard } from './welcome-card';
 import { formatChecklistCount } from '../../components/checklist-card';
 import { ChecklistItemRow } from '../../components/checklist-item-row';
 import { DeadlineRow } from '../../components/deadline-row';
@@ -13,9 +16,6 @@ import type { LocalDate } from '../../lib/local-date';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section';
 import type { ListSection } from '../../ui/sectioned-list';
-import { PinnedVerses } from './pinned-verses';
-import { TodayHabitRow } from './today-habit-row';
-import { WelcomeCard } from './welcome-card';
 
 export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): ListSection[] {
   const { habits, deadlines, checklists, goals, pins, hasJournalEntry, hasPlanItems } = dashboard;
@@ -27,7 +27,14 @@ export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): 
     },
     {
       key: 'journal',
-      rows: [<ListRow key="today" icon={Feather} title={hasJournalEntry ? 'Continue today’s entry' : 'Write today’s prayer'} onPress={() => router.push(`/journal/${today}`)} />],
+      rows: [
+        <ListRow
+          key="today"
+          icon={Feather}
+          title={hasJournalEntry ? 'Continue today’s entry' : 'Write today’s prayer'}
+          onPress={() => router.push(`/journal/${today}`)}
+        />,
+      ],
     },
     {
       key: 'deadlines',
@@ -43,7 +50,12 @@ export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): 
     },
     {
       key: 'pins',
-      header: <SectionHeader title="Pinned verses" action={{ label: 'See all', onPress: () => router.push('/verses?segment=pins') }} />,
+      header: (
+        <SectionHeader
+          title="Pinned verses"
+          action={{ label: 'See all', onPress: () => router.push('/verses?segment=pins') }}
+        />
+      ),
       hasSeparateCards: true,
       rows: pins.length > 0 ? [<PinnedVerses key="pins" pins={pins} />] : [],
     },
@@ -53,7 +65,9 @@ export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): 
 
 function formatHabitCount(habits: TodayHabit[]): string {
   const dueCount = habits.filter(({ status }) => status !== 'skipped').length;
-  return dueCount === 0 ? 'Resting today' : `${habits.filter(({ status }) => status === 'checked').length} of ${dueCount}`;
+  return dueCount === 0
+    ? 'Resting today'
+    : `${habits.filter(({ status }) => status === 'checked').length} of ${dueCount}`;
 }
 
 function buildChecklistSection(checklist: Checklist, index: number): ListSection {
@@ -61,7 +75,13 @@ function buildChecklistSection(checklist: Checklist, index: number): ListSection
     key: checklist.id,
     header: index === 0 ? <SectionHeader title="Checklists" /> : undefined,
     rows: [
-      <ListRow key="title" title={checklist.title} titleWeight="semibold" value={formatChecklistCount(checklist)} onPress={() => router.push(getItemPath('checklists', checklist.id))} />,
+      <ListRow
+        key="title"
+        title={checklist.title}
+        titleWeight="semibold"
+        value={formatChecklistCount(checklist)}
+        onPress={() => router.push(getItemPath('checklists', checklist.id))}
+      />,
       ...checklist.items.map((item) => <ChecklistItemRow key={item.id} item={item} />),
     ],
   };

@@ -20,8 +20,16 @@ export const TodayHabitRow = memo(function TodayHabitRow({ habit }: { habit: Tod
     <CheckRow
       title={title}
       isChecked={status === 'checked'}
-      caption={status === 'skipped' && <Text variant="caption" color="textSecondary">Rest day</Text>}
-      trailing={currentStreak > 0 && <StreakLabel streak={currentStreak} text={formatNumber(currentStreak)} />}
+      caption={
+        status === 'skipped' && (
+          <Text variant="caption" color="textSecondary">
+            Rest day
+          </Text>
+        )
+      }
+      trailing={
+        currentStreak > 0 && <StreakLabel streak={currentStreak} text={formatNumber(currentStreak)} />
+      }
       onChange={(isChecked) => saveCheck({ habitId: id, date: today, isChecked })}
       onOpen={() => router.push(getItemPath('habits', id))}
     />

@@ -11,8 +11,12 @@ import { spacing } from '../../ui/tokens';
 export function WelcomeCard(): ReactNode {
   return (
     <Card tone="primaryContainer" style={styles.card}>
-      <Text variant="heading" role="heading">Welcome</Text>
-      <Text variant="label" weight="regular">Begin with one small thing. Your habits, deadlines and pinned verses will gather here.</Text>
+      <Text variant="heading" role="heading">
+        Welcome
+      </Text>
+      <Text variant="label" weight="regular">
+        Begin with one small thing. Your habits, deadlines and pinned verses will gather here.
+      </Text>
       <Row wrap style={styles.actions}>
         <Button size="small" label="Choose a habit" onPress={() => router.navigate('/plan?segment=habits')} />
       </Row>

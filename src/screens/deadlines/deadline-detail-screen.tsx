@@ -9,7 +9,13 @@ import { ItemActions } from '../../components/item-actions';
 import { ItemCaption } from '../../components/item-caption';
 import { ItemRoute } from '../../components/item-route';
 import { useDeleteAction } from '../../components/use-menu-actions';
-import { type Deadline, deleteDeadline, findDeadline, isOverdue, setDeadlineDone } from '../../core/deadlines/deadline-repository';
+import {
+  type Deadline,
+  deleteDeadline,
+  findDeadline,
+  isOverdue,
+  setDeadlineDone,
+} from '../../core/deadlines/deadline-repository';
 import { formatReminderOffset } from '../../core/deadlines/deadline-values';
 import { getFormPath } from '../../core/links/routes';
 import { useCurrentTime } from '../../hooks/use-current-time';
@@ -24,7 +30,11 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 
 export function DeadlineDetailScreen(): ReactNode {
-  return <ItemRoute noun="deadline" find={findDeadline}>{(deadline) => <DeadlineDetail deadline={deadline} />}</ItemRoute>;
+  return (
+    <ItemRoute noun="deadline" find={findDeadline}>
+      {(deadline) => <DeadlineDetail deadline={deadline} />}
+    </ItemRoute>
+  );
 }
 
 function DeadlineDetail({ deadline }: { deadline: Deadline }): ReactNode {
@@ -45,18 +55,40 @@ function DeadlineDetail({ deadline }: { deadline: Deadline }): ReactNode {
   return (
     <DetailScreen
       title={title}
-      subtitle={<ItemCaption variant="label" parts={[describeStatus()]} isAlert={isOverdue(deadline, now)} projectId={projectId} />}
+      subtitle={
+        <ItemCaption
+          variant="label"
+          parts={[describeStatus()]}
+          isAlert={isOverdue(deadline, now)}
+          projectId={projectId}
+        />
+      }
       actions={<ItemActions editPath={getFormPath('deadlines', id)} menuActions={[deleteAction]} />}
-      footer={<CompletionButton isDone={doneAt !== null} openLabel="Mark as done" doneLabel="Done" onChange={(isDone) => saveDone({ id, isDone })} />}
+      footer={
+        <CompletionButton
+          isDone={doneAt !== null}
+          openLabel="Mark as done"
+          doneLabel="Done"
+          onChange={(isDone) => saveDone({ id, isDone })}
+        />
+      }
     >
       <CardList>
         <ListRow icon={CalendarDays} title="Due" value={formatInstant(dueAt)} />
-        <ListRow icon={Bell} title="Reminder" value={reminderMinutes === null ? 'None' : formatReminderOffset(reminderMinutes)} />
+        <ListRow
+          icon={Bell}
+          title="Reminder"
+          value={reminderMinutes === null ? 'None' : formatReminderOffset(reminderMinutes)}
+        />
         {doneAt !== null && <ListRow icon={CircleCheck} title="Finished" value={formatInstant(doneAt)} />}
       </CardList>
       {notes !== '' && (
         <Section title="Notes">
-          <Card><Text variant="excerpt" selectable>{notes}</Text></Card>
+          <Card>
+            <Text variant="excerpt" selectable>
+              {notes}
+            </Text>
+          </Card>
         </Section>
       )}
     </DetailScreen>

@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { ReminderOffsetField } from './reminder-offset-field';
 import { DateTimeInput } from '../../components/date-time-input';
 import { FormScreen } from '../../components/form-screen';
 import { FormRoute } from '../../components/item-route';
@@ -19,12 +20,15 @@ import { CardList } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-text-field';
 import { ListRow } from '../../ui/list-row';
-import { ReminderOffsetField } from './reminder-offset-field';
 
 const DEFAULT_DUE_TIME = '17:00';
 
 export function DeadlineFormScreen(): ReactNode {
-  return <FormRoute noun="deadline" find={findDeadline}>{(deadline, projectId) => <DeadlineForm deadline={deadline} projectId={projectId} />}</FormRoute>;
+  return (
+    <FormRoute noun="deadline" find={findDeadline}>
+      {(deadline, projectId) => <DeadlineForm deadline={deadline} projectId={projectId} />}
+    </FormRoute>
+  );
 }
 
 /** A new deadline for today does not start out overdue. */
@@ -40,26 +44,70 @@ function DeadlineForm({ deadline, projectId }: { deadline?: Deadline; projectId:
     resolver: zodResolver(deadlineValuesSchema),
     defaultValues: deadline
       ? { ...deadline, due: toLocalDateTime(deadline.dueAt, currentTime.timeZone) }
-      : { title: '', due: getDefaultDue(requestedDate, currentTime), notes: '', reminderMinutes: null, projectId },
+      : {
+          title: '',
+          due: getDefaultDue(requestedDate, currentTime),
+          notes: '',
+          reminderMinutes: null,
+          projectId,
+        },
   });
   const { control } = form;
 
   return (
-    <FormScreen title={deadline ? 'Edit deadline' : 'New deadline'} form={form} save={(connection, values, context) => saveDeadline(connection, { ...values, id: deadline?.id }, context)}>
-      <FormTextField control={control} name="title" label="Title" placeholder="Send the volunteer rota" autoFocus={!deadline} />
+    <FormScreen
+      title={deadline ? 'Edit deadline' : 'New deadline'}
+      form={form}
+      save={(connection, values, context) =>
+        saveDeadline(connection, { ...values, id: deadline?.id }, context)
+      }
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Send the volunteer rota"
+        autoFocus={!deadline}
+      />
       <Controller
         control={control}
         name="due"
         render={({ field: { value, onChange }, fieldState }) => (
           <Field label="Due" error={fieldState.invalid ? 'Choose a valid date and time.' : undefined}>
             <CardList>
-              <ListRow icon={CalendarDays} title="Date" accessory={<DateTimeInput mode="date" label="Due date" value={value.date} onChange={(date) => onChange({ ...value, date })} />} />
-              <ListRow icon={Clock} title="Time" accessory={<DateTimeInput mode="time" label="Due time" value={value.time} onChange={(time) => onChange({ ...value, time })} />} />
+              <ListRow
+                icon={CalendarDays}
+                title="Date"
+                accessory={
+                  <DateTimeInput
+                    mode="date"
+                    label="Due date"
+                    value={value.date}
+                    onChange={(date) => onChange({ ...value, date })}
+                  />
+                }
+              />
+              <ListRow
+                icon={Clock}
+                title="Time"
+                accessory={
+                  <DateTimeInput
+                    mode="time"
+                    label="Due time"
+                    value={value.time}
+                    onChange={(time) => onChange({ ...value, time })}
+                  />
+                }
+              />
             </CardList>
           </Field>
         )}
       />
-      <Controller control={control} name="reminderMinutes" render={({ field }) => <ReminderOffsetField minutes={field.value} onChange={field.onChange} />} />
+      <Controller
+        control={control}
+        name="reminderMinutes"
+        render={({ field }) => <ReminderOffsetField minutes={field.value} onChange={field.onChange} />}
+      />
       <FormTextField control={control} name="notes" label="Notes" multiline />
       <ProjectField />
     </FormScreen>

@@ -11,7 +11,10 @@ interface ReminderOffsetFieldProps {
 
 export function ReminderOffsetField({ minutes, onChange }: ReminderOffsetFieldProps): ReactNode {
   // An imported deadline can have any offset.
-  const options = [...new Set([null, ...REMINDER_OFFSETS_IN_MINUTES, minutes])].map((value) => ({ value, label: value === null ? 'No reminder' : formatReminderOffset(value) }));
+  const options = [...new Set([null, ...REMINDER_OFFSETS_IN_MINUTES, minutes])].map((value) => ({
+    value,
+    label: value === null ? 'No reminder' : formatReminderOffset(value),
+  }));
   return (
     <Field label="Reminder">
       <ChipGroup label="Reminder" options={options} value={minutes} onChange={onChange} />

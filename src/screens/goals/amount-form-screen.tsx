@@ -19,20 +19,57 @@ const OPERATION_OPTIONS = [
 ] as const;
 
 export function AmountFormScreen(): ReactNode {
-  return <ItemRoute noun="goal" find={findGoal}>{(goal) => <AmountForm goal={goal} />}</ItemRoute>;
+  return (
+    <ItemRoute noun="goal" find={findGoal}>
+      {(goal) => <AmountForm goal={goal} />}
+    </ItemRoute>
+  );
 }
 
 function AmountForm({ goal }: { goal: Goal }): ReactNode {
   const formatter = useFormatter();
   const form = useForm({
-    resolver: zodResolver(z.object({ operation: z.enum(['add', 'subtract']), amount: createAmountSchema(formatter.languageTag, { isPositive: true }) })),
+    resolver: zodResolver(
+      z.object({
+        operation: z.enum(['add', 'subtract']),
+        amount: createAmountSchema(formatter.languageTag, { isPositive: true }),
+      }),
+    ),
     defaultValues: { operation: 'add' as const, amount: '' },
   });
 
   return (
-    <FormScreen title="Add an amount" form={form} save={(connection, { operation, amount }, context) => addGoalProgress(connection, { id: goal.id, deltaThousandths: operation === 'add' ? amount : -amount }, context)}>
-      <Controller control={form.control} name="operation" render={({ field }) => <SegmentedControl label="Add or subtract" options={OPERATION_OPTIONS} value={field.value} onChange={field.onChange} />} />
-      <FormTextField control={form.control} name="amount" label="Amount" hint={`${goal.title}: ${formatGoalAmounts(goal, formatter)}`} inputMode="decimal" autoFocus />
+    <FormScreen
+      title="Add an amount"
+      form={form}
+      save={(connection, { operation, amount }, context) =>
+        addGoalProgress(
+          connection,
+          { id: goal.id, deltaThousandths: operation === 'add' ? amount : -amount },
+          context,
+        )
+      }
+    >
+      <Controller
+        control={form.control}
+        name="operation"
+        render={({ field }) => (
+          <SegmentedControl
+            label="Add or subtract"
+            options={OPERATION_OPTIONS}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="amount"
+        label="Amount"
+        hint={`${goal.title}: ${formatGoalAmounts(goal, formatter)}`}
+        inputMode="decimal"
+        autoFocus
+      />
     </FormScreen>
   );
 }

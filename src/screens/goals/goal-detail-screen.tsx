@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
+import { GoalProgressCard } from './goal-progress-card';
 import { ArchivedBanner } from '../../components/archived-banner';
 import { BackBar } from '../../components/back-bar';
 import { ScreenTitle } from '../../components/detail-screen';
@@ -8,7 +9,14 @@ import { ItemActions } from '../../components/item-actions';
 import { ItemCaption } from '../../components/item-caption';
 import { ItemRoute } from '../../components/item-route';
 import { useArchiveAction, useDeleteAction } from '../../components/use-menu-actions';
-import { deleteGoal, findGoal, type Goal, type GoalProgress, listGoalProgress, setGoalArchived } from '../../core/goals/goal-repository';
+import {
+  deleteGoal,
+  findGoal,
+  type Goal,
+  type GoalProgress,
+  listGoalProgress,
+  setGoalArchived,
+} from '../../core/goals/goal-repository';
 import { getFormPath } from '../../core/links/routes';
 import { useToday } from '../../hooks/use-current-time';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -21,10 +29,13 @@ import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { GoalProgressCard } from './goal-progress-card';
 
 export function GoalDetailScreen(): ReactNode {
-  return <ItemRoute noun="goal" find={findGoal}>{(goal) => <GoalDetail goal={goal} />}</ItemRoute>;
+  return (
+    <ItemRoute noun="goal" find={findGoal}>
+      {(goal) => <GoalDetail goal={goal} />}
+    </ItemRoute>
+  );
 }
 
 function GoalDetail({ goal }: { goal: Goal }): ReactNode {
@@ -34,21 +45,46 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
   const isArchived = goal.status === 'archived';
   const archiveAction = useArchiveAction({ id, isArchived }, setGoalArchived);
   const deleteAction = useDeleteAction(goal, deleteGoal, 'Its history is deleted with it.');
-  const { items, loadMore } = usePagedQuery(['goalProgress', id], (connection, limit) => listGoalProgress(connection, id, limit));
-  const historyRows = items?.length === 0 ? [<PlaceholderRow key="empty" text="Each step you record appears here." />] : (items ?? []).map((entry) => <HistoryRow key={entry.id} entry={entry} />);
+  const { items, loadMore } = usePagedQuery(['goalProgress', id], (connection, limit) =>
+    listGoalProgress(connection, id, limit),
+  );
+  const historyRows =
+    items?.length === 0
+      ? [<PlaceholderRow key="empty" text="Each step you record appears here." />]
+      : (items ?? []).map((entry) => <HistoryRow key={entry.id} entry={entry} />);
 
   return (
     <Screen>
-      <BackBar actions={<ItemActions editPath={getFormPath('goals', id)} menuActions={[archiveAction, deleteAction]} />} />
+      <BackBar
+        actions={
+          <ItemActions editPath={getFormPath('goals', id)} menuActions={[archiveAction, deleteAction]} />
+        }
+      />
       <SectionedList
         onEndReached={loadMore}
         sections={[{ key: 'history', rows: historyRows }]}
         ListHeaderComponent={
           <Column gap="lg">
-            <ScreenTitle title={title} description={description} subtitle={<ItemCaption variant="label" parts={[dueDate && `Due ${formatMonthDay(dueDate, today)}`]} projectId={projectId} />} />
+            <ScreenTitle
+              title={title}
+              description={description}
+              subtitle={
+                <ItemCaption
+                  variant="label"
+                  parts={[dueDate && `Due ${formatMonthDay(dueDate, today)}`]}
+                  projectId={projectId}
+                />
+              }
+            />
             {isArchived && <ArchivedBanner noun="goal" onRestore={archiveAction.onPress} />}
             <GoalProgressCard goal={goal} />
-            <SectionHeader title="History" action={{ label: 'Add an amount', onPress: () => router.navigate({ pathname: '/goals/amount-form', params: { id } }) }} />
+            <SectionHeader
+              title="History"
+              action={{
+                label: 'Add an amount',
+                onPress: () => router.navigate({ pathname: '/goals/amount-form', params: { id } }),
+              }}
+            />
           </Column>
         }
       />
@@ -56,11 +92,22 @@ function GoalDetail({ goal }: { goal: Goal }): ReactNode {
   );
 }
 
-const HistoryRow = memo(function HistoryRow({ entry: { at, deltaThousandths } }: { entry: GoalProgress }): ReactNode {
+const HistoryRow = memo(function HistoryRow({
+  entry: { at, deltaThousandths },
+}: {
+  entry: GoalProgress;
+}): ReactNode {
   const { formatAmount } = useFormatter();
   const formatInstant = useInstantFormatter();
   const isIncrease = deltaThousandths > 0;
   return (
-    <ListRow title={formatInstant(at)} trailing={<Text weight="semibold" color={isIncrease ? 'primary' : 'textSecondary'}>{(isIncrease ? '+' : '−') + formatAmount(Math.abs(deltaThousandths))}</Text>} />
+    <ListRow
+      title={formatInstant(at)}
+      trailing={
+        <Text weight="semibold" color={isIncrease ? 'primary' : 'textSecondary'}>
+          {(isIncrease ? '+' : '−') + formatAmount(Math.abs(deltaThousandths))}
+        </Text>
+      }
+    />
   );
 });

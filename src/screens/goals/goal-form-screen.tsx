@@ -21,7 +21,11 @@ import { SwitchRow } from '../../ui/switch-row';
 const DEFAULT_DUE_DAY_COUNT = 30;
 
 export function GoalFormScreen(): ReactNode {
-  return <FormRoute noun="goal" find={findGoal}>{(goal, projectId) => <GoalForm goal={goal} projectId={projectId} />}</FormRoute>;
+  return (
+    <FormRoute noun="goal" find={findGoal}>
+      {(goal, projectId) => <GoalForm goal={goal} projectId={projectId} />}
+    </FormRoute>
+  );
 }
 
 function GoalForm({ goal, projectId }: { goal?: Goal; projectId: string | null }): ReactNode {
@@ -30,20 +34,64 @@ function GoalForm({ goal, projectId }: { goal?: Goal; projectId: string | null }
   const form = useForm({
     resolver: zodResolver(createGoalFormSchema(languageTag)),
     defaultValues: goal
-      ? { ...goal, target: formatAmount(goal.targetThousandths), current: formatAmount(goal.currentThousandths) }
+      ? {
+          ...goal,
+          target: formatAmount(goal.targetThousandths),
+          current: formatAmount(goal.currentThousandths),
+        }
       : { title: '', description: '', target: '', unit: '', current: '', dueDate: null, projectId },
   });
   const { control } = form;
 
   return (
-    <FormScreen title={goal ? 'Edit goal' : 'New goal'} form={form} save={(connection, values, context) => saveGoal(connection, { ...values, id: goal?.id }, context)}>
-      <FormTextField control={control} name="title" label="Title" placeholder="Memorise Romans 8" autoFocus={!goal} enterKeyHint="next" onSubmitEditing={() => form.setFocus('target')} />
+    <FormScreen
+      title={goal ? 'Edit goal' : 'New goal'}
+      form={form}
+      save={(connection, values, context) => saveGoal(connection, { ...values, id: goal?.id }, context)}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Memorise Romans 8"
+        autoFocus={!goal}
+        enterKeyHint="next"
+        onSubmitEditing={() => form.setFocus('target')}
+      />
       <Row gap="md" align="flex-start">
-        <Column fill><FormTextField control={control} name="target" label="Target" placeholder="39" inputMode="decimal" /></Column>
-        <Column fill><FormTextField control={control} name="unit" label="Unit" placeholder="verses" autoCapitalize="none" /></Column>
+        <Column fill>
+          <FormTextField
+            control={control}
+            name="target"
+            label="Target"
+            placeholder="39"
+            inputMode="decimal"
+          />
+        </Column>
+        <Column fill>
+          <FormTextField
+            control={control}
+            name="unit"
+            label="Unit"
+            placeholder="verses"
+            autoCapitalize="none"
+          />
+        </Column>
       </Row>
-      <FormTextField control={control} name="current" label="Current value" placeholder="0" inputMode="decimal" />
-      <FormTextField control={control} name="description" label="Description" placeholder="Why does this matter to you?" multiline />
+      <FormTextField
+        control={control}
+        name="current"
+        label="Current value"
+        placeholder="0"
+        inputMode="decimal"
+      />
+      <FormTextField
+        control={control}
+        name="description"
+        label="Description"
+        placeholder="Why does this matter to you?"
+        multiline
+      />
       <Controller
         control={control}
         name="dueDate"
@@ -55,7 +103,11 @@ function GoalForm({ goal, projectId }: { goal?: Goal; projectId: string | null }
                 title="Finish by"
                 isOn={value !== null}
                 onChange={(isOn) => onChange(isOn ? addDays(today, DEFAULT_DUE_DAY_COUNT) : null)}
-                accessory={value !== null && <DateTimeInput mode="date" label="Due date" value={value} onChange={onChange} />}
+                accessory={
+                  value !== null && (
+                    <DateTimeInput mode="date" label="Due date" value={value} onChange={onChange} />
+                  )
+                }
               />
             </CardList>
           </Field>

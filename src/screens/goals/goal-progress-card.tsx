@@ -43,14 +43,39 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
   return (
     <Card style={styles.card}>
       <Row justify="space-between">
-        <IconButton icon={Minus} label="Subtract 1" diameter={52} onPress={() => addProgress({ id: goal.id, deltaThousandths: -THOUSANDTHS_PER_UNIT })} />
-        <ProgressRing percent={percent} diameter={Math.min(MAX_RING_DIAMETER, width - WIDTH_BESIDE_RING)} strokeWidth={12}>
-          <Text variant="display" maxFontSizeMultiplier={1}>{percent}%</Text>
-          <Text variant="caption" color="textSecondary" align="center" isCompact numberOfLines={2}>{formatGoalAmounts(goal, formatter)}</Text>
+        <IconButton
+          icon={Minus}
+          label="Subtract 1"
+          diameter={52}
+          onPress={() => addProgress({ id: goal.id, deltaThousandths: -THOUSANDTHS_PER_UNIT })}
+        />
+        <ProgressRing
+          percent={percent}
+          diameter={Math.min(MAX_RING_DIAMETER, width - WIDTH_BESIDE_RING)}
+          strokeWidth={12}
+        >
+          <Text variant="display" maxFontSizeMultiplier={1}>
+            {percent}%
+          </Text>
+          <Text variant="caption" color="textSecondary" align="center" isCompact numberOfLines={2}>
+            {formatGoalAmounts(goal, formatter)}
+          </Text>
         </ProgressRing>
-        <IconButton icon={Plus} label="Add 1" variant="primary" diameter={52} onPress={() => addProgress({ id: goal.id, deltaThousandths: THOUSANDTHS_PER_UNIT })} />
+        <IconButton
+          icon={Plus}
+          label="Add 1"
+          variant="primary"
+          diameter={52}
+          onPress={() => addProgress({ id: goal.id, deltaThousandths: THOUSANDTHS_PER_UNIT })}
+        />
       </Row>
-      <Text variant="caption" align="center" aria-live="polite" color={isCompleted ? 'primary' : 'textSecondary'} weight={isCompleted ? 'semibold' : 'regular'}>
+      <Text
+        variant="caption"
+        align="center"
+        aria-live="polite"
+        color={isCompleted ? 'primary' : 'textSecondary'}
+        weight={isCompleted ? 'semibold' : 'regular'}
+      >
         {isCompleted ? 'Completed' : describeRemainder(goal, today, formatter)}
       </Text>
     </Card>

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { ReminderTimeField } from './reminder-time-field';
 import { FormScreen } from '../../components/form-screen';
 import { FormRoute } from '../../components/item-route';
 import { ProjectField } from '../../components/project-field';
@@ -11,7 +12,6 @@ import { DEFAULT_HABIT_VALUES, habitValuesSchema } from '../../core/habits/habit
 import { ChipGroup } from '../../ui/chip-group';
 import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-text-field';
-import { ReminderTimeField } from './reminder-time-field';
 
 const TRIGGER_OPTIONS = [
   { value: null, label: 'Never' },
@@ -21,25 +21,62 @@ const TRIGGER_OPTIONS = [
 ] as const;
 
 export function HabitFormScreen(): ReactNode {
-  return <FormRoute noun="habit" find={findHabit}>{(habit, projectId) => <HabitForm habit={habit} projectId={projectId} />}</FormRoute>;
+  return (
+    <FormRoute noun="habit" find={findHabit}>
+      {(habit, projectId) => <HabitForm habit={habit} projectId={projectId} />}
+    </FormRoute>
+  );
 }
 
 function HabitForm({ habit, projectId }: { habit?: Habit; projectId: string | null }): ReactNode {
-  const form = useForm({ resolver: zodResolver(habitValuesSchema), defaultValues: habit ?? { ...DEFAULT_HABIT_VALUES, projectId } });
+  const form = useForm({
+    resolver: zodResolver(habitValuesSchema),
+    defaultValues: habit ?? { ...DEFAULT_HABIT_VALUES, projectId },
+  });
   const { control } = form;
 
   return (
-    <FormScreen title={habit ? 'Edit habit' : 'New habit'} form={form} save={(connection, values, context) => saveHabit(connection, { ...values, id: habit?.id }, context)}>
-      <FormTextField control={control} name="title" label="Title" placeholder="Morning prayer" autoFocus={!habit} />
-      <Controller control={control} name="weekdays" render={({ field, fieldState }) => <ScheduleField label="Schedule" weekdays={field.value} error={fieldState.error?.message} onChange={field.onChange} />} />
-      <Controller control={control} name="reminderTime" render={({ field }) => <ReminderTimeField time={field.value} onChange={field.onChange} />} />
+    <FormScreen
+      title={habit ? 'Edit habit' : 'New habit'}
+      form={form}
+      save={(connection, values, context) => saveHabit(connection, { ...values, id: habit?.id }, context)}
+    >
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="Morning prayer"
+        autoFocus={!habit}
+      />
+      <Controller
+        control={control}
+        name="weekdays"
+        render={({ field, fieldState }) => (
+          <ScheduleField
+            label="Schedule"
+            weekdays={field.value}
+            error={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="reminderTime"
+        render={({ field }) => <ReminderTimeField time={field.value} onChange={field.onChange} />}
+      />
       <ProjectField />
       <Controller
         control={control}
         name="autoCheckTrigger"
         render={({ field }) => (
           <Field label="Check it for me when">
-            <ChipGroup label="Check it for me when" options={TRIGGER_OPTIONS} value={field.value} onChange={field.onChange} />
+            <ChipGroup
+              label="Check it for me when"
+              options={TRIGGER_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
           </Field>
         )}
       />

@@ -34,15 +34,27 @@ export function HabitHeatmap({ habit, startDate }: { habit: HabitSummary; startD
     <Card style={styles.card}>
       <Row align="stretch">
         <Column aria-hidden justify="space-around" style={styles.weekdays}>
-          {listWeekdays(weekStart).map((weekday) => <Text key={weekday} variant="caption" color="textSecondary" isCompact>{formatWeekday(weekday, 'narrow')}</Text>)}
+          {listWeekdays(weekStart).map((weekday) => (
+            <Text key={weekday} variant="caption" color="textSecondary" isCompact>
+              {formatWeekday(weekday, 'narrow')}
+            </Text>
+          ))}
         </Column>
         {listWeeks(startDate, today, weekStart).map((week) => (
           <Column key={week[0]} fill>
-            {habit.recentDays.filter(({ date }) => week.includes(date)).map((day) => <HeatmapCell key={day.date} habit={habit} day={day} />)}
+            {habit.recentDays
+              .filter(({ date }) => week.includes(date))
+              .map((day) => (
+                <HeatmapCell key={day.date} habit={habit} day={day} />
+              ))}
           </Column>
         ))}
       </Row>
-      {!habit.isArchived && <Text variant="caption" color="textSecondary">You can change today and the past {EDITABLE_PAST_DAY_COUNT} days.</Text>}
+      {!habit.isArchived && (
+        <Text variant="caption" color="textSecondary">
+          You can change today and the past {EDITABLE_PAST_DAY_COUNT} days.
+        </Text>
+      )}
     </Card>
   );
 }
@@ -61,9 +73,18 @@ function HeatmapCell({ habit, day }: { habit: HabitSummary; day: HabitDay }): Re
   );
 
   return isCheckEditable(day.date, today) && !habit.isArchived ? (
-    <HabitDayTarget habit={habit} day={day} style={cellStyle}>{square}</HabitDayTarget>
+    <HabitDayTarget habit={habit} day={day} style={cellStyle}>
+      {square}
+    </HabitDayTarget>
   ) : (
-    <View accessible role="img" aria-label={`${formatDate(day.date, 'weekdayMonthDay')}, ${description}`} style={cellStyle}>{square}</View>
+    <View
+      accessible
+      role="img"
+      aria-label={`${formatDate(day.date, 'weekdayMonthDay')}, ${description}`}
+      style={cellStyle}
+    >
+      {square}
+    </View>
   );
 }
 

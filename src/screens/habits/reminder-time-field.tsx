@@ -18,7 +18,17 @@ export function ReminderTimeField({ time, onChange }: ReminderTimeFieldProps): R
   return (
     <Field label="Reminder">
       <CardList>
-        <SwitchRow icon={Bell} title="Remind me" isOn={time !== null} onChange={(isOn) => onChange(isOn ? DEFAULT_REMINDER_TIME : null)} accessory={time !== null && <DateTimeInput mode="time" label="Reminder time" value={time} onChange={onChange} />} />
+        <SwitchRow
+          icon={Bell}
+          title="Remind me"
+          isOn={time !== null}
+          onChange={(isOn) => onChange(isOn ? DEFAULT_REMINDER_TIME : null)}
+          accessory={
+            time !== null && (
+              <DateTimeInput mode="time" label="Reminder time" value={time} onChange={onChange} />
+            )
+          }
+        />
       </CardList>
     </Field>
   );

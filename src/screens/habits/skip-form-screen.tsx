@@ -15,14 +15,24 @@ import { ListRow } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/switch-row';
 
 export function SkipFormScreen(): ReactNode {
-  return <ItemRoute noun="habit" find={findHabit}>{(habit) => <SkipForm habit={habit} />}</ItemRoute>;
+  return (
+    <ItemRoute noun="habit" find={findHabit}>
+      {(habit) => <SkipForm habit={habit} />}
+    </ItemRoute>
+  );
 }
 
 function SkipForm({ habit }: { habit: Habit }): ReactNode {
   const today = useToday();
-  const form = useForm({ resolver: zodResolver(skipValuesSchema), defaultValues: { startDate: today, endDate: today, appliesToAllHabits: false } });
+  const form = useForm({
+    resolver: zodResolver(skipValuesSchema),
+    defaultValues: { startDate: today, endDate: today, appliesToAllHabits: false },
+  });
   const { field: startField } = useController({ control: form.control, name: 'startDate' });
-  const { field: endField, fieldState: endFieldState } = useController({ control: form.control, name: 'endDate' });
+  const { field: endField, fieldState: endFieldState } = useController({
+    control: form.control,
+    name: 'endDate',
+  });
   const { field: scopeField } = useController({ control: form.control, name: 'appliesToAllHabits' });
 
   function changeStartDate(date: LocalDate): void {
@@ -31,15 +41,48 @@ function SkipForm({ habit }: { habit: Habit }): ReactNode {
   }
 
   return (
-    <FormScreen title="Rest days" form={form} save={(connection, values) => addHabitSkips(connection, { ...values, habitId: habit.id })}>
-      <Field label="When" hint="For illness, travel or a day off. Rest days neither add to a streak nor break it." error={endFieldState.error?.message}>
+    <FormScreen
+      title="Rest days"
+      form={form}
+      save={(connection, values) => addHabitSkips(connection, { ...values, habitId: habit.id })}
+    >
+      <Field
+        label="When"
+        hint="For illness, travel or a day off. Rest days neither add to a streak nor break it."
+        error={endFieldState.error?.message}
+      >
         <CardList>
-          <ListRow title="First day" accessory={<DateTimeInput mode="date" label="First day" value={startField.value} onChange={changeStartDate} />} />
-          <ListRow title="Last day" accessory={<DateTimeInput mode="date" label="Last day" value={endField.value} onChange={endField.onChange} />} />
+          <ListRow
+            title="First day"
+            accessory={
+              <DateTimeInput
+                mode="date"
+                label="First day"
+                value={startField.value}
+                onChange={changeStartDate}
+              />
+            }
+          />
+          <ListRow
+            title="Last day"
+            accessory={
+              <DateTimeInput
+                mode="date"
+                label="Last day"
+                value={endField.value}
+                onChange={endField.onChange}
+              />
+            }
+          />
         </CardList>
       </Field>
       <CardList>
-        <SwitchRow title="Rest from all habits" subtitle={scopeField.value ? 'Every habit rests on these days' : `Now only “${habit.title}”`} isOn={scopeField.value} onChange={scopeField.onChange} />
+        <SwitchRow
+          title="Rest from all habits"
+          subtitle={scopeField.value ? 'Every habit rests on these days' : `Now only “${habit.title}”`}
+          isOn={scopeField.value}
+          onChange={scopeField.onChange}
+        />
       </CardList>
     </FormScreen>
   );

@@ -16,7 +16,9 @@ import { useColors } from '../../ui/theme';
 export function EntryDateSheet({ onClose }: { onClose: () => void }): ReactNode {
   const colors = useColors();
   const [month, setMonth] = useState(getStartOfMonth(useToday()));
-  const entryDates = useDatabaseQuery(['entryDates', month], (connection) => listEntryDates(connection, month));
+  const entryDates = useDatabaseQuery(['entryDates', month], (connection) =>
+    listEntryDates(connection, month),
+  );
 
   function openEntry(date: LocalDate): void {
     onClose();
@@ -25,10 +27,32 @@ export function EntryDateSheet({ onClose }: { onClose: () => void }): ReactNode 
 
   return (
     <Sheet title="Go to a date" onClose={onClose}>
-      <MonthCalendar month={month} onChangeMonth={setMonth} onSelectDate={openEntry} getMarker={(date) => (entryDates?.includes(date) ? { dotColors: [colors.primary], description: 'has an entry' } : undefined)} hasFixedHeight />
+      <MonthCalendar
+        month={month}
+        onChangeMonth={setMonth}
+        onSelectDate={openEntry}
+        getMarker={(date) =>
+          entryDates?.includes(date)
+            ? { dotColors: [colors.primary], description: 'has an entry' }
+            : undefined
+        }
+        hasFixedHeight
+      />
       <Row wrap justify="space-between">
-        <Button size="small" variant="muted" icon={ChevronsLeft} label="Year before" onPress={() => setMonth(getStartOfMonth(month, -12))} />
-        <Button size="small" variant="muted" trailingIcon={ChevronsRight} label="Year after" onPress={() => setMonth(getStartOfMonth(month, 12))} />
+        <Button
+          size="small"
+          variant="muted"
+          icon={ChevronsLeft}
+          label="Year before"
+          onPress={() => setMonth(getStartOfMonth(month, -12))}
+        />
+        <Button
+          size="small"
+          variant="muted"
+          trailingIcon={ChevronsRight}
+          label="Year after"
+          onPress={() => setMonth(getStartOfMonth(month, 12))}
+        />
       </Row>
     </Sheet>
   );

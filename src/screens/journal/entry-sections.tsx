@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { JournalEntryCard } from './journal-entry-card';
 import type { JournalPreview } from '../../core/journal/journal-previews';
 import { groupBy } from '../../lib/group-by';
 import type { LocalDate } from '../../lib/local-date';
 import type { ListSection } from '../../ui/sectioned-list';
-import { JournalEntryCard } from './journal-entry-card';
 
 /** Returns one section a month. `renderHeader` receives the month's first day. */
-export function buildEntrySections(entries: JournalPreview[], renderHeader: (month: LocalDate) => ReactElement): ListSection[] {
+export function buildEntrySections(
+  entries: JournalPreview[],
+  renderHeader: (month: LocalDate) => ReactElement,
+): ListSection[] {
   return [...groupBy(entries, ({ date }) => `${date.slice(0, 7)}-01`)].map(([month, monthEntries]) => ({
     key: month,
     header: renderHeader(month),

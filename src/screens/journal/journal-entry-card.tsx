@@ -15,7 +15,11 @@ import { radii, spacing } from '../../ui/tokens';
 
 const MAX_CHIP_COUNT = 3;
 
-export const JournalEntryCard = memo(function JournalEntryCard({ entry }: { entry: JournalPreview }): ReactNode {
+export const JournalEntryCard = memo(function JournalEntryCard({
+  entry,
+}: {
+  entry: JournalPreview;
+}): ReactNode {
   const { date, title, excerpt, citationLabels } = entry;
   const colors = useColors();
   const { formatDate } = useFormatter();
@@ -23,21 +27,46 @@ export const JournalEntryCard = memo(function JournalEntryCard({ entry }: { entr
   return (
     <Card onPress={() => router.push(`/journal/${date}`)} style={styles.card}>
       <Column align="center" style={styles.date}>
-        <Text variant="overline" color="textSecondary" isCompact>{formatDate(date, 'shortWeekday')}</Text>
-        <Text variant="title" color="primary" isCompact>{getDayOfMonth(date)}</Text>
+        <Text variant="overline" color="textSecondary" isCompact>
+          {formatDate(date, 'shortWeekday')}
+        </Text>
+        <Text variant="title" color="primary" isCompact>
+          {getDayOfMonth(date)}
+        </Text>
       </Column>
       <Column fill gap="xs" justify="center">
-        {title !== null && <Text variant="heading" numberOfLines={2}>{title}</Text>}
-        {excerpt !== '' && <Text variant="excerpt" color="textSecondary" numberOfLines={2} style={styles.excerpt}>{excerpt}</Text>}
+        {title !== null && (
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+        {excerpt !== '' && (
+          <Text variant="excerpt" color="textSecondary" numberOfLines={2} style={styles.excerpt}>
+            {excerpt}
+          </Text>
+        )}
         {citationLabels.length > 0 && (
           <Row wrap gap="xs" style={styles.chips}>
             {citationLabels.slice(0, MAX_CHIP_COUNT).map((label) => (
               <Row key={label} gap="xs" style={[styles.chip, { backgroundColor: colors.primaryContainer }]}>
                 <Icon icon={BookOpen} color="primary" size={13} />
-                <Text variant="caption" weight="medium" color="primary" isCompact numberOfLines={1} style={styles.chipLabel}>{label}</Text>
+                <Text
+                  variant="caption"
+                  weight="medium"
+                  color="primary"
+                  isCompact
+                  numberOfLines={1}
+                  style={styles.chipLabel}
+                >
+                  {label}
+                </Text>
               </Row>
             ))}
-            {citationLabels.length > MAX_CHIP_COUNT && <Text variant="caption" color="textSecondary">+{citationLabels.length - MAX_CHIP_COUNT}</Text>}
+            {citationLabels.length > MAX_CHIP_COUNT && (
+              <Text variant="caption" color="textSecondary">
+                +{citationLabels.length - MAX_CHIP_COUNT}
+              </Text>
+            )}
           </Row>
         )}
       </Column>

@@ -30,7 +30,14 @@ function EntryEditor({ editor }: { editor: JournalEditorState }): ReactNode {
   const confirm = useConfirmation();
 
   async function confirmAndDelete(): Promise<void> {
-    if (!(await confirm({ title: 'Delete this entry?', message: 'This can’t be undone.', confirmLabel: 'Delete' }))) return;
+    if (
+      !(await confirm({
+        title: 'Delete this entry?',
+        message: 'This can’t be undone.',
+        confirmLabel: 'Delete',
+      }))
+    )
+      return;
     editor.changeText(EMPTY_JOURNAL_TEXT);
     goBack();
   }
@@ -41,7 +48,13 @@ function EntryEditor({ editor }: { editor: JournalEditorState }): ReactNode {
         actions={
           <>
             <SaveStatusLabel editor={editor} />
-            {!isBlank(editor.text) && <ItemActions menuActions={[{ title: 'Delete', icon: Trash, isDestructive: true, onPress: confirmAndDelete }]} />}
+            {!isBlank(editor.text) && (
+              <ItemActions
+                menuActions={[
+                  { title: 'Delete', icon: Trash, isDestructive: true, onPress: confirmAndDelete },
+                ]}
+              />
+            )}
           </>
         }
       />

@@ -25,16 +25,27 @@ export function OnboardingScreen(): ReactNode {
   const insets = useSafeAreaInsets();
 
   return (
-    <ScrollView bounces={false} style={{ backgroundColor: LANDSCAPE_PALETTES.morning.hills[2] }} contentContainerStyle={styles.content}>
+    <ScrollView
+      bounces={false}
+      style={{ backgroundColor: LANDSCAPE_PALETTES.morning.hills[2] }}
+      contentContainerStyle={styles.content}
+    >
       <StatusBar style="light" />
       <View style={[styles.hero, { paddingTop: insets.top + spacing.xxxl }]}>
         <LandscapeBackground period="morning" hillHeight={HILL_HEIGHT} />
         <Column gap="sm" style={[styles.column, styles.headline]}>
-          <Text variant="display" color="onIllustration" role="heading">{'A quiet place\nfor each day.'}</Text>
+          <Text variant="display" color="onIllustration" role="heading">
+            {'A quiet place\nfor each day.'}
+          </Text>
           <Text color="onIllustration">No account. Everything stays on this phone.</Text>
         </Column>
       </View>
-      <View style={[styles.panel, { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.sm }]}>
+      <View
+        style={[
+          styles.panel,
+          { backgroundColor: colors.background, paddingBottom: insets.bottom + spacing.sm },
+        ]}
+      >
         <TranslationChoice />
       </View>
     </ScrollView>
@@ -53,7 +64,14 @@ function TranslationChoice(): ReactNode {
       <Section title="Choose your Bible" detail="You can change it later">
         <CardList role="radiogroup" aria-label="Translation">
           {translations.map(({ id, name, description }) => (
-            <RadioRow key={id} title={name} subtitle={description} isSelected={id === (progress?.translationId ?? selectedId)} disabled={progress !== null} onPress={() => setSelectedId(id)} />
+            <RadioRow
+              key={id}
+              title={name}
+              subtitle={description}
+              isSelected={id === (progress?.translationId ?? selectedId)}
+              disabled={progress !== null}
+              onPress={() => setSelectedId(id)}
+            />
           ))}
         </CardList>
       </Section>
@@ -78,6 +96,11 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   hero: { flexGrow: 1, paddingBottom: HILL_HEIGHT * 1.35 },
   headline: { paddingHorizontal: sizes.readerMargin },
-  column: { width: '100%', maxWidth: sizes.maxContentWidth, alignSelf: 'center', paddingHorizontal: sizes.screenMargin },
+  column: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: sizes.screenMargin,
+  },
   panel: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet, paddingTop: spacing.md },
 });

@@ -13,10 +13,10 @@ import { groupBy } from '../../lib/group-by';
 import { getStartOfMonth, isLocalDate, type LocalDate } from '../../lib/local-date';
 import { toLocalDate } from '../../lib/time-zone';
 import { ListRow } from '../../ui/list-row';
+import { screenStyles } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
 import { useColors } from '../../ui/theme';
-import { screenStyles } from '../../ui/screen';
 
 function selectDate(date: LocalDate): void {
   router.setParams({ date });
@@ -46,19 +46,44 @@ export function DeadlineCalendar(): ReactNode {
     const deadlines = deadlinesByDate?.[markedDate];
     if (!deadlines) return undefined;
     const overdueSuffix = deadlines.some((deadline) => isOverdue(deadline, now)) ? ', overdue' : '';
-    return { dotColors: deadlines.map(getDotColor), description: formatCount(deadlines.length, 'deadline') + overdueSuffix };
+    return {
+      dotColors: deadlines.map(getDotColor),
+      description: formatCount(deadlines.length, 'deadline') + overdueSuffix,
+    };
   }
 
-  const deadlineRows = (deadlinesByDate?.[selectedDate] ?? []).map((deadline) => <DeadlineRow key={deadline.id} deadline={deadline} omitsDay />);
-  const addRow = <ListRow key="add" icon={Plus} title="Add a deadline on this day" trailing={null} onPress={() => router.navigate(`/deadlines/form?date=${selectedDate}`)} />;
+  const deadlineRows = (deadlinesByDate?.[selectedDate] ?? []).map((deadline) => (
+    <DeadlineRow key={deadline.id} deadline={deadline} omitsDay />
+  ));
+  const addRow = (
+    <ListRow
+      key="add"
+      icon={Plus}
+      title="Add a deadline on this day"
+      trailing={null}
+      onPress={() => router.navigate(`/deadlines/form?date=${selectedDate}`)}
+    />
+  );
 
   return (
     <SectionedList
       ListHeaderComponent={
-        <MonthCalendar month={month} selectedDate={selectedDate} getMarker={getMarker} onSelectDate={selectDate} onChangeMonth={(nextMonth) => selectDate(nextMonth === getStartOfMonth(today) ? today : nextMonth)} />
+        <MonthCalendar
+          month={month}
+          selectedDate={selectedDate}
+          getMarker={getMarker}
+          onSelectDate={selectDate}
+          onChangeMonth={(nextMonth) => selectDate(nextMonth === getStartOfMonth(today) ? today : nextMonth)}
+        />
       }
       ListHeaderComponentStyle={screenStyles.listHeader}
-      sections={[{ key: 'day', header: <SectionHeader title={formatDate(selectedDate, 'weekdayMonthDay')} />, rows: deadlinesByDate && deadlineRows.length === 0 ? [addRow] : deadlineRows }]}
+      sections={[
+        {
+          key: 'day',
+          header: <SectionHeader title={formatDate(selectedDate, 'weekdayMonthDay')} />,
+          rows: deadlinesByDate && deadlineRows.length === 0 ? [addRow] : deadlineRows,
+        },
+      ]}
     />
   );
 }

@@ -3,6 +3,8 @@ import List from 'lucide-react-native/icons/list';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { DeadlineCalendar } from './deadline-calendar';
+import { SegmentEmptyState } from './segment-empty-state';
 import { DeadlineRow } from '../../components/deadline-row';
 import { type Deadline, isOverdue, listDeadlines } from '../../core/deadlines/deadline-repository';
 import { useCurrentTime } from '../../hooks/use-current-time';
@@ -13,8 +15,6 @@ import { ChipGroup } from '../../ui/chip-group';
 import { screenStyles } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
-import { DeadlineCalendar } from './deadline-calendar';
-import { SegmentEmptyState } from './segment-empty-state';
 
 const VIEWS = [
   { value: 'list', label: 'List', icon: List },
@@ -46,11 +46,14 @@ function DeadlineList(): ReactNode {
     <SectionedList
       onEndReached={loadMore}
       emptyState={<SegmentEmptyState noun="deadline" period="night" title="Nothing is due. Rest well." />}
-      sections={items && [...groupBy(items, getSectionTitle)].map(([title, deadlines]) => ({
-        key: title,
-        header: <SectionHeader title={title} />,
-        rows: deadlines.map((deadline) => <DeadlineRow key={deadline.id} deadline={deadline} />),
-      }))}
+      sections={
+        items &&
+        [...groupBy(items, getSectionTitle)].map(([title, deadlines]) => ({
+          key: title,
+          header: <SectionHeader title={title} />,
+          rows: deadlines.map((deadline) => <DeadlineRow key={deadline.id} deadline={deadline} />),
+        }))
+      }
     />
   );
 }

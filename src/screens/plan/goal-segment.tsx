@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { SegmentEmptyState } from './segment-empty-state';
 import { GoalCard } from '../../components/goal-card';
 import { toProjectOption } from '../../components/project-field';
 import { listGoals } from '../../core/goals/goal-repository';
@@ -11,7 +12,6 @@ import { ChipGroup } from '../../ui/chip-group';
 import { screenStyles } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
-import { SegmentEmptyState } from './segment-empty-state';
 
 const STATUSES = ['active', 'completed', 'archived'];
 
@@ -27,16 +27,26 @@ export function GoalSegment(): ReactNode {
     <>
       {projects.length > 0 && (
         <View style={screenStyles.toolbar}>
-          <ChipGroup isScrollable label="Filter by project" options={[{ value: null, label: 'All' }, ...projects.map(toProjectOption)]} value={filterId} onChange={setChosenProjectId} />
+          <ChipGroup
+            isScrollable
+            label="Filter by project"
+            options={[{ value: null, label: 'All' }, ...projects.map(toProjectOption)]}
+            value={filterId}
+            onChange={setChosenProjectId}
+          />
         </View>
       )}
       <SectionedList
-        emptyState={<SegmentEmptyState noun="goal" period="day" title="What would you like to work toward?" />}
+        emptyState={
+          <SegmentEmptyState noun="goal" period="day" title="What would you like to work toward?" />
+        }
         sections={STATUSES.map((status) => ({
           key: status,
           header: status === 'active' ? undefined : <SectionHeader title={capitalize(status)} />,
           hasSeparateCards: true,
-          rows: visibleGoals.filter((goal) => goal.status === status).map((goal) => <GoalCard key={goal.id} goal={goal} showsCaption />),
+          rows: visibleGoals
+            .filter((goal) => goal.status === status)
+            .map((goal) => <GoalCard key={goal.id} goal={goal} showsCaption />),
         }))}
       />
     </>

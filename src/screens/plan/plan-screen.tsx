@@ -3,16 +3,16 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useRouteOption } from '../../hooks/use-route-option';
-import { IconButton } from '../../ui/icon-button';
-import { Screen, screenStyles } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { TabHeader } from '../../ui/top-bar';
 import { ChecklistSegment } from './checklist-segment';
 import { DeadlineSegment } from './deadline-segment';
 import { GoalSegment } from './goal-segment';
 import { HabitSegment } from './habit-segment';
 import { ProjectSegment } from './project-segment';
+import { useRouteOption } from '../../hooks/use-route-option';
+import { IconButton } from '../../ui/icon-button';
+import { Screen, screenStyles } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { TabHeader } from '../../ui/top-bar';
 
 const SEGMENTS = [
   { value: 'goals', label: 'Goals', noun: 'goal', Content: GoalSegment },
@@ -30,7 +30,17 @@ export function PlanScreen(): ReactNode {
 
   return (
     <Screen omittedInset="bottom">
-      <TabHeader title="Plan" actions={<IconButton icon={Plus} variant="primary" label={`New ${noun}`} onPress={() => router.navigate({ pathname: `/${value}/form`, params: formParams })} />} />
+      <TabHeader
+        title="Plan"
+        actions={
+          <IconButton
+            icon={Plus}
+            variant="primary"
+            label={`New ${noun}`}
+            onPress={() => router.navigate({ pathname: `/${value}/form`, params: formParams })}
+          />
+        }
+      />
       <View style={screenStyles.toolbar}>
         <SegmentedControl label="Plan" options={SEGMENTS} value={value} onChange={selectSegment} />
       </View>

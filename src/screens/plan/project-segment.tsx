@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SegmentEmptyState } from './segment-empty-state';
 import { getItemPath } from '../../core/links/routes';
 import { countItemsByProject, type ItemCounts } from '../../core/projects/project-repository';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -12,7 +13,6 @@ import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
 import { radii } from '../../ui/tokens';
-import { SegmentEmptyState } from './segment-empty-state';
 
 /** Appended to a six-digit colour. */
 const TINT_ALPHA = '2E';
@@ -25,18 +25,26 @@ export function ProjectSegment(): ReactNode {
   if (!projects || !countsByProject) return null;
 
   const describeCounts = (counts: ItemCounts = {}): string =>
-    Object.entries(counts).map(([kind, count]) => formatCount(count, kind === 'prayerRequest' ? 'prayer' : kind)).join(' · ') || 'No items yet';
+    Object.entries(counts)
+      .map(([kind, count]) => formatCount(count, kind === 'prayerRequest' ? 'prayer' : kind))
+      .join(' · ') || 'No items yet';
 
   const renderRows = (isArchived: boolean): ReactElement[] =>
-    projects.filter((project) => project.isArchived === isArchived).map(({ id, name, colour }) => (
-      <ListRow
-        key={id}
-        title={name}
-        subtitle={describeCounts(countsByProject[id])}
-        leading={<View style={[styles.badge, { backgroundColor: colour + TINT_ALPHA }]}><ColorDot color={colour} diameter={14} /></View>}
-        onPress={() => router.push(getItemPath('projects', id))}
-      />
-    ));
+    projects
+      .filter((project) => project.isArchived === isArchived)
+      .map(({ id, name, colour }) => (
+        <ListRow
+          key={id}
+          title={name}
+          subtitle={describeCounts(countsByProject[id])}
+          leading={
+            <View style={[styles.badge, { backgroundColor: colour + TINT_ALPHA }]}>
+              <ColorDot color={colour} diameter={14} />
+            </View>
+          }
+          onPress={() => router.push(getItemPath('projects', id))}
+        />
+      ));
 
   return (
     <SectionedList

@@ -26,18 +26,35 @@ function includesTitle(items: Titled[], { title }: Titled): boolean {
 }
 
 /** Offers the unused templates until the user has an item of their own. */
-export function TemplatePicker<Template extends Titled>({ templates, items, listItems, createItem }: TemplatePickerProps<Template>): ReactNode {
+export function TemplatePicker<Template extends Titled>({
+  templates,
+  items,
+  listItems,
+  createItem,
+}: TemplatePickerProps<Template>): ReactNode {
   const { mutate: createOnce } = useDatabaseMutation(async (connection, template: Template, context) => {
-    if (!includesTitle(await listItems(connection), template)) await createItem(connection, template, context);
+    if (!includesTitle(await listItems(connection), template))
+      await createItem(connection, template, context);
   });
   const unusedTemplates = templates.filter((template) => !includesTitle(items, template));
 
   if (unusedTemplates.length === 0 || items.some((item) => !includesTitle(templates, item))) return null;
   return (
     <Column gap="xs" style={styles.picker}>
-      <Text variant="overline" color="textSecondary" align="center">Add with one tap</Text>
+      <Text variant="overline" color="textSecondary" align="center">
+        Add with one tap
+      </Text>
       <Row wrap justify="center" style={styles.templates}>
-        {unusedTemplates.map((template) => <Button key={template.title} size="small" variant="muted" icon={Plus} label={template.title} onPress={() => createOnce(template)} />)}
+        {unusedTemplates.map((template) => (
+          <Button
+            key={template.title}
+            size="small"
+            variant="muted"
+            icon={Plus}
+            label={template.title}
+            onPress={() => createOnce(template)}
+          />
+        ))}
       </Row>
     </Column>
   );

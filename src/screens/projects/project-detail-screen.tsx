@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
+import { useProjectSections } from './use-project-sections';
 import { ArchivedBanner } from '../../components/archived-banner';
 import { BackBar } from '../../components/back-bar';
 import { ScreenTitle } from '../../components/detail-screen';
@@ -11,7 +12,13 @@ import { ItemRoute } from '../../components/item-route';
 import { goBack } from '../../components/navigation';
 import { useArchiveAction } from '../../components/use-menu-actions';
 import { getFormPath } from '../../core/links/routes';
-import { countItemsByProject, deleteProject, findProject, type Project, setProjectArchived } from '../../core/projects/project-repository';
+import {
+  countItemsByProject,
+  deleteProject,
+  findProject,
+  type Project,
+  setProjectArchived,
+} from '../../core/projects/project-repository';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useJournalLock } from '../../hooks/use-journal-lock';
@@ -24,12 +31,15 @@ import { SectionedList } from '../../ui/sectioned-list';
 import { Column, Row } from '../../ui/stack';
 import { showToast } from '../../ui/toast';
 import { spacing } from '../../ui/tokens';
-import { useProjectSections } from './use-project-sections';
 
 const ITEM_NOUNS = ['goal', 'habit', 'checklist', 'deadline'];
 
 export function ProjectDetailScreen(): ReactNode {
-  return <ItemRoute noun="project" find={findProject}>{(project) => <ProjectDetail project={project} />}</ItemRoute>;
+  return (
+    <ItemRoute noun="project" find={findProject}>
+      {(project) => <ProjectDetail project={project} />}
+    </ItemRoute>
+  );
 }
 
 function ProjectDetail({ project }: { project: Project }): ReactNode {
@@ -39,7 +49,14 @@ function ProjectDetail({ project }: { project: Project }): ReactNode {
 
   return (
     <Screen>
-      <BackBar actions={<ItemActions editPath={getFormPath('projects', project.id)} menuActions={[archiveAction, deleteAction]} />} />
+      <BackBar
+        actions={
+          <ItemActions
+            editPath={getFormPath('projects', project.id)}
+            menuActions={[archiveAction, deleteAction]}
+          />
+        }
+      />
       <SectionedList
         sections={sections}
         onEndReached={loadMore}
@@ -52,13 +69,27 @@ function ProjectDetail({ project }: { project: Project }): ReactNode {
             ) : (
               <Row wrap style={{ columnGap: spacing.sm }}>
                 {ITEM_NOUNS.map((noun) => (
-                  <Button key={noun} size="small" variant="muted" icon={Plus} label={capitalize(noun)} aria-label={`Add a ${noun}`} onPress={() => router.navigate({ pathname: `/${noun}s/form`, params: { projectId: project.id } })} />
+                  <Button
+                    key={noun}
+                    size="small"
+                    variant="muted"
+                    icon={Plus}
+                    label={capitalize(noun)}
+                    aria-label={`Add a ${noun}`}
+                    onPress={() =>
+                      router.navigate({ pathname: `/${noun}s/form`, params: { projectId: project.id } })
+                    }
+                  />
                 ))}
               </Row>
             )}
           </Column>
         }
-        ListFooterComponent={sections?.every(({ rows }) => rows.length === 0) ? <EmptyState period="day" title="Nothing in this project yet." /> : null}
+        ListFooterComponent={
+          sections?.every(({ rows }) => rows.length === 0) ? (
+            <EmptyState period="day" title="Nothing in this project yet." />
+          ) : null
+        }
       />
     </Screen>
   );
@@ -80,7 +111,10 @@ function useProjectDeleteAction({ id, name }: Project): MenuAction {
       title: `Delete “${name}”?`,
       message: counts ? 'You can keep its items without a project, or delete them too.' : 'It has no items.',
       actions: counts
-        ? [{ value: 'keepItems', label: 'Keep the items' }, { value: 'deleteItems', label: 'Delete the items too', isDestructive: true }]
+        ? [
+            { value: 'keepItems', label: 'Keep the items' },
+            { value: 'deleteItems', label: 'Delete the items too', isDestructive: true },
+          ]
         : [{ value: 'keepItems', label: 'Delete', isDestructive: true }],
       cancelLabel: 'Cancel',
     });

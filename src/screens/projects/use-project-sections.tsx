@@ -12,10 +12,15 @@ import { usePagedQuery } from '../../hooks/use-paged-query';
 import { SectionHeader } from '../../ui/section';
 import type { ListSection } from '../../ui/sectioned-list';
 
-export function useProjectSections(projectId: string): { sections: ListSection[] | undefined; loadMore: () => void } {
+export function useProjectSections(projectId: string): {
+  sections: ListSection[] | undefined;
+  loadMore: () => void;
+} {
   const today = useToday();
   const filter = { projectId };
-  const { items: deadlines, loadMore } = usePagedQuery(['projectDeadlines', projectId], (connection, limit) => listDeadlines(connection, limit, filter));
+  const { items: deadlines, loadMore } = usePagedQuery(['projectDeadlines', projectId], (connection, limit) =>
+    listDeadlines(connection, limit, filter),
+  );
   const items = useDatabaseQuery(
     ['projectItems', projectId, today],
     async (connection) => ({
@@ -26,11 +31,30 @@ export function useProjectSections(projectId: string): { sections: ListSection[]
     { keepsPreviousData: true },
   );
 
-  const sections = items && deadlines && [
-    { key: 'Goals', hasSeparateCards: true, rows: items.goals.map((goal) => <GoalCard key={goal.id} goal={goal} />) },
-    { key: 'Habits', hasSeparateCards: true, rows: items.habits.map((habit) => <HabitCard key={habit.id} habit={habit} />) },
-    { key: 'Checklists', hasSeparateCards: true, rows: items.checklists.map((checklist) => <ChecklistCard key={checklist.id} checklist={checklist} />) },
-    { key: 'Deadlines', rows: deadlines.map((deadline) => <DeadlineRow key={deadline.id} deadline={deadline} />) },
-  ];
-  return { sections: sections?.map((section) => ({ ...section, header: <SectionHeader title={section.key} /> })), loadMore };
+  const sections = items &&
+    deadlines && [
+      {
+        key: 'Goals',
+        hasSeparateCards: true,
+        rows: items.goals.map((goal) => <GoalCard key={goal.id} goal={goal} />),
+      },
+      {
+        key: 'Habits',
+        hasSeparateCards: true,
+        rows: items.habits.map((habit) => <HabitCard key={habit.id} habit={habit} />),
+      },
+      {
+        key: 'Checklists',
+        hasSeparateCards: true,
+        rows: items.checklists.map((checklist) => <ChecklistCard key={checklist.id} checklist={checklist} />),
+      },
+      {
+        key: 'Deadlines',
+        rows: deadlines.map((deadline) => <DeadlineRow key={deadline.id} deadline={deadline} />),
+      },
+    ];
+  return {
+    sections: sections?.map((section) => ({ ...section, header: <SectionHeader title={section.key} /> })),
+    loadMore,
+  };
 }

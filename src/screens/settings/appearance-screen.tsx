@@ -22,7 +22,13 @@ export function AppearanceScreen(): ReactNode {
     <DetailScreen title="Appearance" subtitle="System follows your phone’s light or dark setting.">
       <CardList role="radiogroup" aria-label="Appearance">
         {OPTIONS.map(({ value, icon }) => (
-          <RadioRow key={value} icon={icon} title={capitalize(value)} isSelected={value === appearance} onPress={() => updatePreferences({ appearance: value })} />
+          <RadioRow
+            key={value}
+            icon={icon}
+            title={capitalize(value)}
+            isSelected={value === appearance}
+            onPress={() => updatePreferences({ appearance: value })}
+          />
         ))}
       </CardList>
     </DetailScreen>

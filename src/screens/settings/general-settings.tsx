@@ -22,9 +22,24 @@ export function GeneralSettings(): ReactNode {
   return (
     <Field label="General">
       <CardList>
-        <ListRow icon={BookOpen} title="Translation" value={translation === null ? 'None' : translation?.abbreviation} onPress={() => router.push('/settings/translation')} />
-        <ListRow icon={CalendarDays} title="Week starts on" value={settings && formatWeekday(settings.weekStart, 'long')} onPress={() => router.push('/settings/week-start')} />
-        <ListRow icon={SunMoon} title="Appearance" value={capitalize(appearance)} onPress={() => router.push('/settings/appearance')} />
+        <ListRow
+          icon={BookOpen}
+          title="Translation"
+          value={translation === null ? 'None' : translation?.abbreviation}
+          onPress={() => router.push('/settings/translation')}
+        />
+        <ListRow
+          icon={CalendarDays}
+          title="Week starts on"
+          value={settings && formatWeekday(settings.weekStart, 'long')}
+          onPress={() => router.push('/settings/week-start')}
+        />
+        <ListRow
+          icon={SunMoon}
+          title="Appearance"
+          value={capitalize(appearance)}
+          onPress={() => router.push('/settings/appearance')}
+        />
       </CardList>
     </Field>
   );

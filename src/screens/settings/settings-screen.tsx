@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { DetailScreen } from '../../components/detail-screen';
 import { GeneralSettings } from './general-settings';
+import { DetailScreen } from '../../components/detail-screen';
 
 export function SettingsScreen(): ReactNode {
   return (

@@ -16,19 +16,35 @@ export function TranslationScreen(): ReactNode {
   const { bibleSource } = useServices();
   const storedTranslations = useDatabaseQuery(['storedTranslations'], listStoredTranslations) ?? [];
   const { progress, startImport } = useTranslationImport(() => showToast('Your Bible is ready'));
-  const selectedId = progress?.translationId ?? storedTranslations.find(({ status }) => status === 'ready')?.id;
+  const selectedId =
+    progress?.translationId ?? storedTranslations.find(({ status }) => status === 'ready')?.id;
   const failedTranslations = progress ? [] : storedTranslations.filter(({ status }) => status === 'failed');
 
   return (
-    <DetailScreen title="Translation" subtitle="Your notes, highlights and pins stay when you switch. No connection is needed.">
+    <DetailScreen
+      title="Translation"
+      subtitle="Your notes, highlights and pins stay when you switch. No connection is needed."
+    >
       <CardList role="radiogroup" aria-label="Translation">
         {bibleSource.listTranslations().map(({ id, name, abbreviation, description }) => (
-          <RadioRow key={id} title={name} subtitle={`${abbreviation} · ${description}`} isSelected={id === selectedId} onPress={() => id !== selectedId && startImport(id)} />
+          <RadioRow
+            key={id}
+            title={name}
+            subtitle={`${abbreviation} · ${description}`}
+            isSelected={id === selectedId}
+            onPress={() => id !== selectedId && startImport(id)}
+          />
         ))}
       </CardList>
       {progress && <ImportProgressCard progress={progress} />}
       {failedTranslations.map(({ id, name }) => (
-        <Banner key={id} icon={CircleAlert} tone="danger" message={`${name} couldn’t be prepared. Nothing was changed.`} action={{ label: 'Try again', onPress: () => startImport(id) }} />
+        <Banner
+          key={id}
+          icon={CircleAlert}
+          tone="danger"
+          message={`${name} couldn’t be prepared. Nothing was changed.`}
+          action={{ label: 'Try again', onPress: () => startImport(id) }}
+        />
       ))}
     </DetailScreen>
   );

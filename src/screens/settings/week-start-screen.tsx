@@ -14,10 +14,18 @@ export function WeekStartScreen(): ReactNode {
   const settings = useSettings();
   const { mutate: saveWeekStart } = useDatabaseMutation(changeWeekStart);
   return (
-    <DetailScreen title="Week starts on" subtitle="Calendars begin on this day, and weekly checklists reset on it.">
+    <DetailScreen
+      title="Week starts on"
+      subtitle="Calendars begin on this day, and weekly checklists reset on it."
+    >
       <CardList role="radiogroup" aria-label="Week starts on">
         {ALL_WEEKDAYS.map((weekday) => (
-          <RadioRow key={weekday} title={formatWeekday(weekday, 'long')} isSelected={weekday === settings?.weekStart} onPress={() => saveWeekStart(weekday)} />
+          <RadioRow
+            key={weekday}
+            title={formatWeekday(weekday, 'long')}
+            isSelected={weekday === settings?.weekStart}
+            onPress={() => saveWeekStart(weekday)}
+          />
         ))}
       </CardList>
     </DetailScreen>

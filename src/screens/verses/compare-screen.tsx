@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { VerseRoute } from './verse-route';
 import { DetailScreen } from '../../components/detail-screen';
 import { SourceLabel, VerseExcerpt } from '../../components/verse-excerpt';
 import { readBundledVerse } from '../../core/bible/verse-comparison';
@@ -12,7 +13,6 @@ import type { TranslationInfo } from '../../services/bible-source';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { VerseRoute } from './verse-route';
 
 export function CompareScreen(): ReactNode {
   const { bibleSource } = useServices();
@@ -20,14 +20,22 @@ export function CompareScreen(): ReactNode {
     <VerseRoute>
       {(verse) => (
         <DetailScreen title={formatVerseLabel(verse.displayId)} subtitle="Compare translations">
-          {bibleSource.listTranslations().map((translation) => <TranslationCard key={translation.id} translation={translation} activeVerse={verse} />)}
+          {bibleSource.listTranslations().map((translation) => (
+            <TranslationCard key={translation.id} translation={translation} activeVerse={verse} />
+          ))}
         </DetailScreen>
       )}
     </VerseRoute>
   );
 }
 
-function TranslationCard({ translation, activeVerse }: { translation: TranslationInfo; activeVerse: Verse }): ReactNode {
+function TranslationCard({
+  translation,
+  activeVerse,
+}: {
+  translation: TranslationInfo;
+  activeVerse: Verse;
+}): ReactNode {
   const services = useServices();
   const { data: verse } = useQuery({
     queryKey: ['bundledVerse', translation.id, activeVerse.verseId],
@@ -41,7 +49,9 @@ function TranslationCard({ translation, activeVerse }: { translation: Translatio
       <SourceLabel>{translation.name}</SourceLabel>
       {verse && <VerseExcerpt verse={verse} variant="prose" selectable />}
       {verse && verse.displayId !== activeVerse.displayId && (
-        <Text variant="caption" color="textSecondary">Numbered {formatVerseLabel(verse.displayId)}</Text>
+        <Text variant="caption" color="textSecondary">
+          Numbered {formatVerseLabel(verse.displayId)}
+        </Text>
       )}
     </Card>
   );

@@ -2,6 +2,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useNoteEditor } from './use-note-editor';
+import { VerseRoute } from './verse-route';
 import { BackBar } from '../../components/back-bar';
 import { VerseExcerpt, VerseLabel } from '../../components/verse-excerpt';
 import type { Verse } from '../../core/bible/verse-repository';
@@ -16,8 +18,6 @@ import { Screen, screenStyles } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { spacing } from '../../ui/tokens';
-import { useNoteEditor } from './use-note-editor';
-import { VerseRoute } from './verse-route';
 
 /** The remaining length is shown from this many characters before the limit. */
 const LENGTH_NOTICE_THRESHOLD = 500;
@@ -32,7 +32,10 @@ function NoteLoader({ verse }: { verse: Verse }): ReactNode {
 }
 
 function NoteEditor({ verse, storedBody }: { verse: Verse; storedBody: string }): ReactNode {
-  const { body, excessLength, setBody, saveAndClose, deleteAndClose } = useNoteEditor(verse.verseId, storedBody);
+  const { body, excessLength, setBody, saveAndClose, deleteAndClose } = useNoteEditor(
+    verse.verseId,
+    storedBody,
+  );
 
   return (
     <Screen>
@@ -50,7 +53,17 @@ function NoteEditor({ verse, storedBody }: { verse: Verse; storedBody: string })
           <VerseLabel verse={verse} />
           <VerseExcerpt verse={verse} />
         </Card>
-        <TextInput variant="prose" aria-label="Note" placeholder="What is this verse saying to you?" multiline scrollEnabled={false} autoFocus={storedBody === ''} value={body} onChangeText={setBody} style={styles.input} />
+        <TextInput
+          variant="prose"
+          aria-label="Note"
+          placeholder="What is this verse saying to you?"
+          multiline
+          scrollEnabled={false}
+          autoFocus={storedBody === ''}
+          value={body}
+          onChangeText={setBody}
+          style={styles.input}
+        />
       </KeyboardScrollView>
     </Screen>
   );
@@ -60,8 +73,16 @@ function LengthNotice({ excessLength }: { excessLength: number }): ReactNode {
   const { formatCount, formatNumber } = useFormatter();
   const difference = formatCount(Math.abs(excessLength), 'character');
   return (
-    <Text variant="caption" weight="medium" color={excessLength > 0 ? 'danger' : 'textSecondary'} aria-live="polite" style={screenStyles.toolbar}>
-      {excessLength > 0 ? `${difference} too long. A note holds up to ${formatNumber(MAX_NOTE_LENGTH)}.` : `${difference} left`}
+    <Text
+      variant="caption"
+      weight="medium"
+      color={excessLength > 0 ? 'danger' : 'textSecondary'}
+      aria-live="polite"
+      style={screenStyles.toolbar}
+    >
+      {excessLength > 0
+        ? `${difference} too long. A note holds up to ${formatNumber(MAX_NOTE_LENGTH)}.`
+        : `${difference} left`}
     </Text>
   );
 }

@@ -23,10 +23,16 @@ import { useColors } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/touchable';
 
-const OPEN_BIBLE_ACTION = { label: 'Open the Bible', icon: BookOpen, onPress: () => router.dismissTo('/bible') };
+const OPEN_BIBLE_ACTION = {
+  label: 'Open the Bible',
+  icon: BookOpen,
+  onPress: () => router.dismissTo('/bible'),
+};
 
 export function NoteList(): ReactNode {
-  const { items, loadMore } = usePagedQuery(['notes'], (connection, limit) => listNotes(connection, { limit }));
+  const { items, loadMore } = usePagedQuery(['notes'], (connection, limit) =>
+    listNotes(connection, { limit }),
+  );
   return (
     <ScreenList
       data={items}
@@ -52,9 +58,15 @@ export function HighlightList(): ReactNode {
       keyExtractor={({ verseId }) => String(verseId)}
       onEndReached={loadMore}
       ItemSeparatorComponent={CardGap}
-      emptyState={<EmptyState title="Tap any verse to highlight it." period="day" action={OPEN_BIBLE_ACTION} />}
+      emptyState={
+        <EmptyState title="Tap any verse to highlight it." period="day" action={OPEN_BIBLE_ACTION} />
+      }
       renderItem={({ item }) => (
-        <Card accessibilityHint={`Highlighted in ${item.colour}`} onPress={() => router.push(getVersePath(item.verseId))} style={styles.verse}>
+        <Card
+          accessibilityHint={`Highlighted in ${item.colour}`}
+          onPress={() => router.push(getVersePath(item.verseId))}
+          style={styles.verse}
+        >
           <VerseLabel verse={item} />
           <Text variant="excerpt">
             <VerseExcerpt verse={item} style={{ backgroundColor: colors[`${item.colour}Highlight`] }} />
@@ -73,14 +85,21 @@ export function PinList(): ReactNode {
   return (
     <KeyboardScrollView>
       {pins.length === 0 ? (
-        <EmptyState title="Pin a verse to keep it on your Dashboard." period="evening" action={OPEN_BIBLE_ACTION} />
+        <EmptyState
+          title="Pin a verse to keep it on your Dashboard."
+          period="evening"
+          action={OPEN_BIBLE_ACTION}
+        />
       ) : (
         <SortableList
           items={pins}
           getLabel={({ displayId }) => formatVerseLabel(displayId)}
           onReorder={(reorderedPins) => saveOrder(reorderedPins.map(({ id }) => id))}
           renderItem={(pin) => (
-            <Touchable onPress={() => router.push(getVersePath(pin.verseId))} style={[styles.verse, styles.pin]}>
+            <Touchable
+              onPress={() => router.push(getVersePath(pin.verseId))}
+              style={[styles.verse, styles.pin]}
+            >
               <VerseLabel verse={pin} />
               <VerseExcerpt verse={pin} numberOfLines={3} />
             </Touchable>

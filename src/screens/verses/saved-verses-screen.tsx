@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { HighlightList, NoteList, PinList } from './saved-verse-lists';
 import { BackBar } from '../../components/back-bar';
 import { ScreenTitle } from '../../components/detail-screen';
 import { useRouteOption } from '../../hooks/use-route-option';
 import { Screen, screenStyles } from '../../ui/screen';
 import { SegmentedControl } from '../../ui/segmented-control';
 import { Column } from '../../ui/stack';
-import { HighlightList, NoteList, PinList } from './saved-verse-lists';
 
 const SEGMENTS = [
   { value: 'notes', label: 'Notes', List: NoteList },

@@ -32,7 +32,11 @@ export function useNoteEditor(verseId: VerseId, storedBody: string): NoteEditor 
     onSuccess(deletedNote) {
       clearDraft();
       if (deletedNote) showToast('Note deleted', { label: 'Undo', onPress: () => undoDeletion(deletedNote) });
-    }, onError() { isClosingRef.current = false; storeDraft({ body }); },
+    },
+    onError() {
+      isClosingRef.current = false;
+      storeDraft({ body });
+    },
   });
 
   const disableGuard = useDiscardGuard(excessLength > 0, {
@@ -53,14 +57,23 @@ export function useNoteEditor(verseId: VerseId, storedBody: string): NoteEditor 
   function writeAndClose(nextBody: string): void {
     if (isClosingRef.current) return;
     isClosingRef.current = true;
-    writeNote({ verseId, body: nextBody }, { onSuccess() { disableGuard(); goBack(); } });
+    writeNote(
+      { verseId, body: nextBody },
+      {
+        onSuccess() {
+          disableGuard();
+          goBack();
+        },
+      },
+    );
   }
 
   return {
     body,
     excessLength,
     setBody,
-    saveAndClose: () => (excessLength > 0 ? showErrorToast('Shorten the note to save it.') : writeAndClose(body)),
+    saveAndClose: () =>
+      excessLength > 0 ? showErrorToast('Shorten the note to save it.') : writeAndClose(body),
     deleteAndClose: () => writeAndClose(''),
   };
 }
