@@ -3,6 +3,7 @@ import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactNode, use } from 'react';
 
 import { renderInErrorBoundary } from './error-boundary';
+import { useBackupLifecycle } from './use-backup-lifecycle';
 import { useDataLifecycle } from './use-data-lifecycle';
 import { useJournalLockLifecycle } from './use-journal-lock-lifecycle';
 import { usePreference } from '../hooks/use-preference';
@@ -18,6 +19,7 @@ const NAVIGATION_THEMES = {
 export function RootLayout(): ReactNode {
   const isOnboarded = usePreference('isOnboarded');
   useDataLifecycle();
+  useBackupLifecycle();
   useJournalLockLifecycle();
 
   return (
@@ -29,6 +31,7 @@ export function RootLayout(): ReactNode {
           </Stack.Protected>
           <Stack.Protected guard={!isOnboarded}>
             <Stack.Screen name="onboarding" />
+            <Stack.Screen name="restore" />
           </Stack.Protected>
         </Stack>
       </BottomSheetModalProvider>

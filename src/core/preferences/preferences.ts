@@ -12,6 +12,9 @@ export const preferencesSchema = z.object({
   readerLayouts: z.record(z.string(), z.enum(['paragraph', 'verse'])).catch({}),
   showsWordsOfJesusInRed: z.boolean().catch(true),
   lastReadVerseId: z.number().nullable().catch(null),
+  lastExportedAt: z.number().nullable().catch(null),
+  /** When the Dashboard starts to suggest an export. Null while there are no unexported changes. */
+  exportReminderAt: z.number().nullable().catch(null),
   /** Editor text that the database did not accept, because it was too long or the write failed. */
   drafts: z.record(z.string(), draftSchema).catch({}),
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildDashboardSections } from './dashboard-sections';
+import { ExportReminder } from './export-reminder';
 import { DailyVerseCard } from '../../components/daily-verse-card';
 import { getDashboard } from '../../core/dashboard/dashboard-repository';
 import { useCurrentTime } from '../../hooks/use-current-time';
@@ -56,6 +57,7 @@ export function DashboardScreen(): ReactNode {
               </View>
               <Column gap="md">
                 <DailyVerseCard verse={dashboard.dailyVerse} />
+                <ExportReminder />
               </Column>
             </>
           }

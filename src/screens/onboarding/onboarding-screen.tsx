@@ -1,3 +1,4 @@
+import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -23,6 +24,7 @@ const HILL_HEIGHT = 118;
 export function OnboardingScreen(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
 
   return (
     <ScrollView
@@ -30,7 +32,7 @@ export function OnboardingScreen(): ReactNode {
       style={{ backgroundColor: LANDSCAPE_PALETTES.morning.hills[2] }}
       contentContainerStyle={styles.content}
     >
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View style={[styles.hero, { paddingTop: insets.top + spacing.xxxl }]}>
         <LandscapeBackground period="morning" hillHeight={HILL_HEIGHT} />
         <Column gap="sm" style={[styles.column, styles.headline]}>
@@ -84,6 +86,12 @@ function TranslationChoice(): ReactNode {
         <Column gap="xs">
           <Button label={hasFailed ? 'Try again' : 'Continue'} onPress={() => startImport(selectedId)} />
           <Row wrap justify="space-around">
+            <Button
+              size="small"
+              variant="text"
+              label="Restore from a backup"
+              onPress={() => router.push('/restore')}
+            />
             <Button size="small" variant="text" label="Skip" onPress={finishOnboarding} />
           </Row>
         </Column>

@@ -1,0 +1,1 @@
+export { UndoImportScreen as default } from '../../../screens/backup/undo-import-screen';
