@@ -1,7 +1,10 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
+import { runAndroidWidgetTask } from './src/platform/android-widgets/android-widget-task';
+import { enableForegroundNotifications } from './src/platform/notification-adapter';
 import { phoneServices } from './src/platform/phone-services';
 import { AppRoot } from './src/root/app-root';
 
@@ -12,4 +15,6 @@ function PhoneApp(): ReactNode {
 }
 
 void SplashScreen.preventAutoHideAsync();
+enableForegroundNotifications();
+registerWidgetTaskHandler((task) => runAndroidWidgetTask(phoneServices, task));
 registerRootComponent(PhoneApp);

@@ -5,6 +5,7 @@ import { browserAuthentication } from './stand-ins/browser-authentication';
 import { BrowserDateTimePicker } from './stand-ins/browser-date-time-picker';
 import { browserDialogs } from './stand-ins/browser-dialogs';
 import { browserFiles } from './stand-ins/browser-files';
+import { createBrowserNotifications } from './stand-ins/browser-notifications';
 import { openWorkerSqlDriver } from './stand-ins/worker-sql-driver';
 import { createDatabase } from '../src/db/database';
 import { memoizeAsync } from '../src/lib/memoize';
@@ -41,6 +42,8 @@ export function createPreviewServices(parameters: PreviewParameters): Services {
     screenReader: { isEnabled: async () => false, addChangeListener: () => () => {} },
     dialogs: browserDialogs,
     files: browserFiles,
+    notifications: createBrowserNotifications(parameters.notifications !== 'denied'),
+    widgets: { listPendingActions: async () => [], publishSnapshot: async () => {} },
     authentication: browserAuthentication,
     DateTimePicker: BrowserDateTimePicker,
     copyText: (text) => navigator.clipboard.writeText(text),

@@ -2,16 +2,19 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { Appearance, Share } from 'react-native';
+import { Appearance, Platform, Share } from 'react-native';
 
+import { androidWidgetAdapter } from './android-widgets/android-widget-adapter';
 import { appStateAdapter } from './app-state-adapter';
 import { readAssetBytes } from './asset-adapter';
 import { authenticationAdapter } from './authentication-adapter';
 import { createBundledBibleSource } from './bundled-bible-source';
 import { dialogAdapter } from './dialog-adapter';
 import { fileAdapter } from './file-adapter';
+import { createIosWidgetAdapter } from './ios-widgets/ios-widget-adapter';
 import { clockAdapter, getLocaleSettings } from './locale-adapter';
 import { NativeDateTimePicker } from './native-date-time-picker';
+import { notificationAdapter } from './notification-adapter';
 import { screenReaderAdapter } from './screen-reader-adapter';
 import { openSqliteDriver } from './sqlite-adapter';
 import { createDatabase } from '../db/database';
@@ -29,6 +32,8 @@ export const phoneServices: Services = {
   screenReader: screenReaderAdapter,
   dialogs: dialogAdapter,
   files: fileAdapter,
+  notifications: notificationAdapter,
+  widgets: Platform.OS === 'ios' ? createIosWidgetAdapter() : androidWidgetAdapter,
   authentication: authenticationAdapter,
   DateTimePicker: NativeDateTimePicker,
   async copyText(text) {

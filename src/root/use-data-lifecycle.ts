@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { useDeviceSync } from './use-device-sync';
 import { resetDueChecklists } from '../core/checklists/checklist-reset';
 import { useAppStateListener } from '../hooks/use-app-state-listener';
 import { useToday } from '../hooks/use-current-time';
@@ -28,4 +29,6 @@ export function useDataLifecycle(): void {
   useAppStateListener((status) => {
     if (status === 'active') resetChecklists();
   });
+
+  useDeviceSync();
 }

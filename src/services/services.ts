@@ -9,7 +9,9 @@ import type { DialogService } from './dialog-service';
 import type { FileService } from './file-service';
 import type { KeyValueStore } from './key-value-store';
 import type { LocaleSettings } from './locale-settings';
+import type { NotificationService } from './notification-service';
 import type { ScreenReaderService } from './screen-reader-service';
+import type { WidgetService } from './widget-service';
 import type { Database } from '../db/database';
 
 /** Everything that the app needs from the device. Each entry point builds its own set. */
@@ -25,6 +27,8 @@ export interface Services {
   screenReader: ScreenReaderService;
   dialogs: DialogService;
   files: FileService;
+  notifications: NotificationService;
+  widgets: WidgetService;
   authentication: AuthenticationService;
   DateTimePicker: ComponentType<DateTimePickerProps>;
   copyText: (text: string) => Promise<void>;

@@ -10,6 +10,8 @@ import { createFakeBibleSource } from './fake-bible-source';
 import { createFakeClock } from './fake-clock';
 import { createFakeDialogs } from './fake-dialogs';
 import { createFakeKeyValueStore } from './fake-key-value-store';
+import { createFakeNotifications } from './fake-notifications';
+import { createFakeWidgets } from './fake-widgets';
 
 /** One device: real in-memory SQLite, and a fake of every other service. The default date is a Tuesday. */
 export function createFakeServices({
@@ -22,18 +24,21 @@ export function createFakeServices({
   ...overrides
 } = {}) {
   const appStateEmitter = createEventEmitter();
+  const clock = createFakeClock(now, timeZone);
   return {
     sqlDriver,
     openDatabase: memoizeAsync(() => createDatabase(sqlDriver)),
     keyValueStore: createFakeKeyValueStore(),
     bibleSource: createFakeBibleSource(),
-    clock: createFakeClock(now, timeZone),
+    clock,
     createId: randomUUID,
     getLocaleSettings: () => ({ languageTag, weekStart, uses24HourClock: null }),
     appState: { addChangeListener: appStateEmitter.addListener, emitChange: appStateEmitter.emit },
     screenReader: { isEnabled: async () => isScreenReaderEnabled, addChangeListener: () => () => {} },
     dialogs: createFakeDialogs(),
     files: createFakeFiles(),
+    notifications: createFakeNotifications(),
+    widgets: createFakeWidgets(clock),
     authentication: {
       hasPasscode: jest.fn(async () => true),
       authenticate: jest.fn(async () => true),

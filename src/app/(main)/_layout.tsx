@@ -1,1 +1,2 @@
-export { StackLayout as default, mainStackSettings as unstable_settings } from '../../root/stack-layout';
+export { MainLayout as default } from '../../root/main-layout';
+export { mainStackSettings as unstable_settings } from '../../root/stack-layout';

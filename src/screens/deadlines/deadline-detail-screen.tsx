@@ -8,6 +8,7 @@ import { DetailScreen } from '../../components/detail-screen';
 import { ItemActions } from '../../components/item-actions';
 import { ItemCaption } from '../../components/item-caption';
 import { ItemRoute } from '../../components/item-route';
+import { ReminderBanner } from '../../components/reminder-banner';
 import { useDeleteAction } from '../../components/use-menu-actions';
 import {
   type Deadline,
@@ -82,6 +83,7 @@ function DeadlineDetail({ deadline }: { deadline: Deadline }): ReactNode {
         />
         {doneAt !== null && <ListRow icon={CircleCheck} title="Finished" value={formatInstant(doneAt)} />}
       </CardList>
+      <ReminderBanner hasReminder={reminderMinutes !== null && doneAt === null && dueAt > now} />
       {notes !== '' && (
         <Section title="Notes">
           <Card>

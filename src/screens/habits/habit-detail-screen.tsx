@@ -9,6 +9,7 @@ import { DetailScreen } from '../../components/detail-screen';
 import { HabitCaption } from '../../components/habit-card';
 import { ItemActions } from '../../components/item-actions';
 import { ItemRoute } from '../../components/item-route';
+import { ReminderBanner } from '../../components/reminder-banner';
 import { useArchiveAction, useDeleteAction } from '../../components/use-menu-actions';
 import { setHabitCheck } from '../../core/habits/habit-check-repository';
 import { deleteHabit, setHabitArchived } from '../../core/habits/habit-repository';
@@ -83,6 +84,7 @@ function HabitDetail({ habit, weekStart }: { habit: HabitSummary; weekStart: Wee
       }
     >
       {habit.isArchived && <ArchivedBanner noun="habit" onRestore={archiveAction.onPress} />}
+      <ReminderBanner hasReminder={habit.reminderTime !== null && !habit.isArchived} />
       <Row gap="sm" align="stretch">
         <Statistic label="Day streak" value={formatNumber(habit.currentStreak)} color="accent" />
         <Statistic label="Best streak" value={formatNumber(habit.bestStreak)} />

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { DeadlineCalendar } from './deadline-calendar';
 import { SegmentEmptyState } from './segment-empty-state';
 import { DeadlineRow } from '../../components/deadline-row';
+import { ListReminderBanner } from '../../components/reminder-banner';
 import { type Deadline, isOverdue, listDeadlines } from '../../core/deadlines/deadline-repository';
 import { useCurrentTime } from '../../hooks/use-current-time';
 import { usePagedQuery } from '../../hooks/use-paged-query';
@@ -44,6 +45,7 @@ function DeadlineList(): ReactNode {
 
   return (
     <SectionedList
+      ListHeaderComponent={<ListReminderBanner collections={['deadlines']} style={screenStyles.listHeader} />}
       onEndReached={loadMore}
       emptyState={<SegmentEmptyState noun="deadline" period="night" title="Nothing is due. Rest well." />}
       sections={

@@ -3,11 +3,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { SegmentEmptyState } from './segment-empty-state';
 import { TemplatePicker } from './template-picker';
 import { HabitCard, WEEK_STRIP_DAY_COUNT } from '../../components/habit-card';
+import { ListReminderBanner } from '../../components/reminder-banner';
 import { listHabits, saveHabit } from '../../core/habits/habit-repository';
 import { listHabitSummaries } from '../../core/habits/habit-summaries';
 import { HABIT_TEMPLATES } from '../../core/habits/habit-values';
 import { useToday } from '../../hooks/use-current-time';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { screenStyles } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
 
@@ -40,6 +42,7 @@ export function HabitSegment(): ReactNode {
           {templatePicker}
         </SegmentEmptyState>
       }
+      ListHeaderComponent={<ListReminderBanner collections={['habits']} style={screenStyles.listHeader} />}
       ListFooterComponent={templatePicker}
       sections={[
         { key: 'active', hasSeparateCards: true, rows: renderCards(false) },

@@ -1,0 +1,1 @@
+export { WidgetNoteScreen as default } from '../../../screens/widgets/widget-note-screen';

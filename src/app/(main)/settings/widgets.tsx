@@ -1,0 +1,1 @@
+export { WidgetPreviewScreen as default } from '../../../screens/widgets/widget-preview-screen';

@@ -1,0 +1,3 @@
+export function listHabitChecks(app) {
+  return app.read((connection) => connection.selectFrom('habitCheck').selectAll().orderBy('date').execute());
+}
