@@ -45,10 +45,10 @@ export async function unzipBackup(bytes) {
   };
 }
 
-export function createZip(contentsByPath, compression = 'DEFLATE') {
+export function createZip(contentsByPath) {
   const zip = new JSZip();
   for (const [entryPath, content] of Object.entries(contentsByPath)) zip.file(entryPath, content);
-  return zip.generateAsync({ type: 'uint8array', compression });
+  return zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
 }
 
 /** Returns the version-1 backup after `modify` has changed its `data` and `manifest` in place. */

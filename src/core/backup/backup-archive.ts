@@ -23,17 +23,15 @@ export async function createArchive(
   data: Uint8Array,
   onProgress: ProgressListener,
 ): Promise<Uint8Array> {
-  const options = { type: 'uint8array', compression: 'STORE' } as const;
   const zip = new JSZip().file(MANIFEST_NAME, manifest).file(DATA_NAME, data);
-  const chunks: Uint8Array[] = [];
   // Only with `streamFiles` can the calculation of the CRCs be paused.
-  await consumeZipStream(zip.generateInternalStream({ ...options, streamFiles: true }), (chunk, fraction) => {
+  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE', streamFiles: true });
+  const chunks: Uint8Array[] = [];
+  await consumeZipStream(stream, (chunk, fraction) => {
     chunks.push(chunk);
     onProgress(fraction);
   });
-  // Some unzip tools refuse stored entries that were streamed. This pass moves the CRCs into the headers.
-  const streamedZip = await JSZip.loadAsync(concatenateBytes(chunks));
-  return streamedZip.generateAsync(options);
+  return concatenateBytes(chunks);
 }
 
 /** Verifies the packed size, the inflated size and the CRCs of `file`, and finds its two entries. */

@@ -1,0 +1,51 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { version } from '../../../package.json';
+import { createTestApp } from '../../../test/create-test-app';
+import { flushUpdates, pressButton, renderApp } from '../../../test/render-app';
+
+const getLockSwitch = () => screen.getByRole('switch', { name: 'Lock the journal' });
+
+async function setLockSwitch(isOn) {
+  fireEvent(getLockSwitch(), 'valueChange', isOn);
+  await flushUpdates();
+}
+
+test('turns the journal lock on', async () => {
+  await renderApp(await createTestApp(), '/settings');
+  expect(getLockSwitch()).not.toBeChecked();
+
+  await setLockSwitch(true);
+
+  expect(getLockSwitch()).toBeChecked();
+});
+
+test('keeps the journal lock on when authentication fails', async () => {
+  const app = await createTestApp();
+  await app.preferenceStore.updatePreferences({ isJournalLockEnabled: true });
+  app.authentication.authenticate.mockResolvedValue(false);
+  await renderApp(app, '/settings');
+
+  await setLockSwitch(false);
+
+  expect(getLockSwitch()).toBeChecked();
+});
+
+test('explains that the journal lock needs a passcode', async () => {
+  const app = await createTestApp();
+  app.authentication.hasPasscode.mockResolvedValue(false);
+  await renderApp(app, '/settings');
+
+  await setLockSwitch(true);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Set a passcode/);
+  expect(getLockSwitch()).not.toBeChecked();
+});
+
+test('shows the app’s version under About', async () => {
+  await renderApp(await createTestApp(), '/settings');
+
+  await pressButton('About');
+
+  expect(screen.getByText(`Christian Life Planner, version ${version}`)).toBeVisible();
+});
