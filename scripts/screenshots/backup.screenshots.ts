@@ -39,6 +39,7 @@ test('import and undo', async ({ page }) => {
   await captureScreen(page, 'backup-import-refused');
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await chooseFile(page, BACKUP_PATH);
+  await getControl(page, 'button', 'Replace all').waitFor();
   await captureScreen(page, 'backup-import-confirmation');
 
   await page.route(/kjv\.zip/, async (route) => {
@@ -47,6 +48,7 @@ test('import and undo', async ({ page }) => {
   });
   await pressButton(page, 'Replace all');
   await getControl(page, 'heading', 'Good morning').waitFor({ timeout: 60_000 });
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
   await pressButton(page, 'Settings');
   await scrollDown(page, 1000);
   await captureScreen(page, 'backup-settings-after-import');

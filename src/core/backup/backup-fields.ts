@@ -25,10 +25,12 @@ export const booleanField = z.boolean().transform(toSqlBoolean);
 
 export const dateField = z.iso.date();
 
-export const instantField = z.iso
-  .datetime({ offset: true })
+export const instantField = z
+  .string()
+  // RFC 3339 allows a space between the date and the time.
+  .overwrite((text) => text.replace(' ', 'T'))
   // West of Greenwich, the evening of the last `LocalDate` is in the UTC year 10000.
-  .or(z.string().startsWith('+010000-01-01T'))
+  .pipe(z.iso.datetime({ offset: true }).or(z.string().startsWith('+010000-01-01T')))
   .transform((text) => Date.parse(text))
   .pipe(z.int());
 

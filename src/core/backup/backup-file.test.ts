@@ -123,6 +123,14 @@ describe('a backup that was zipped again on a computer', () => {
 });
 
 describe('the records', () => {
+  test.each(['2027-01-15T17:00:00-05:00', '2027-01-15 22:00:00Z'])('reads the instant %s', async (dueAt) => {
+    const { rowsByTable } = await readBackupBytes(
+      await modifyBackup((data) => (data.Deadline[0].dueAt = dueAt)),
+    );
+
+    expect(rowsByTable.deadline[0].dueAt).toBe(Date.UTC(2027, 0, 15, 22));
+  });
+
   test.each([
     ['a duplicate id', 'JournalEntry[1]', (data) => (data.JournalEntry[1].id = data.JournalEntry[0].id)],
     [

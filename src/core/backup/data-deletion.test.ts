@@ -105,3 +105,23 @@ test('cancels a running translation import', async () => {
   expect(await outcome).toBe('cancelled');
   expect(await app.read(listStoredTranslations)).toEqual([]);
 });
+
+test('cancels the scheduled reminders', async () => {
+  const app = await createTestApp();
+  await importBytes(app, VERSION_1_BACKUP);
+  expect(app.notifications.getPendingReminders()).not.toEqual([]);
+
+  await deleteAllData(app);
+
+  expect(app.notifications.getPendingReminders()).toEqual([]);
+});
+
+test('removes the note from the widgets', async () => {
+  const app = await createTestApp();
+  await importBytes(app, VERSION_1_BACKUP);
+  expect(JSON.stringify(app.widgets.snapshot)).toContain('Love gives first.');
+
+  await deleteAllData(app);
+
+  expect(JSON.stringify(app.widgets.snapshot)).not.toContain('Love gives first.');
+});

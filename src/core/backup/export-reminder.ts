@@ -12,6 +12,14 @@ export function scheduleExportReminder({ preferenceStore, clock }: ReminderServi
 }
 
 /** Records that the user holds a file, made at `exportedAt`, with the data that is on this device. */
-export function recordExport({ preferenceStore }: ReminderServices, exportedAt: Instant): Promise<void> {
-  return preferenceStore.updatePreferences({ lastExportedAt: exportedAt, exportReminderAt: null });
+export function recordExport(
+  { preferenceStore, clock }: ReminderServices,
+  exportedAt: Instant,
+): Promise<void> {
+  // An imported file can be older than the last export.
+  const lastExportedAt = Math.min(
+    clock.getNow(),
+    Math.max(exportedAt, preferenceStore.getPreferences().lastExportedAt ?? 0),
+  );
+  return preferenceStore.updatePreferences({ lastExportedAt, exportReminderAt: null });
 }

@@ -172,6 +172,17 @@ describe('import', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Your data is restored, but the Bible/);
   });
 
+  test('keeps the date of an export that is newer than the file', async () => {
+    const app = await createTestApp({ translationId: 'kjv' });
+    await app.preferenceStore.updatePreferences({ lastExportedAt: Date.parse('2027-01-11T15:00:00Z') });
+    await openConfirmation(app);
+
+    await confirmImport();
+    await pressButton('Settings');
+
+    expect(screen.getByRole('button', { name: /^Export/ })).toHaveTextContent(/January 11/);
+  });
+
   test('can be undone from Settings', async () => {
     const app = await createTestApp({ translationId: 'kjv' });
     await addJournalEntry(app, { body: 'Keep this prayer.' });

@@ -78,7 +78,7 @@ export function CountTable({ columns }: { columns: CountColumn[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.lg, paddingVertical: 10 },
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: 10 },
   label: { flex: 1 },
   cell: { minWidth: 72, fontVariant: ['tabular-nums'] },
 });

@@ -46,7 +46,7 @@ export function ImportConfirmation({ backup, source, onCancel }: ImportConfirmat
     >
       <Banner
         icon={TriangleAlert}
-        message={`This backup replaces everything in the app. You can undo that in Settings for ${SNAPSHOT_RETENTION_DAYS} days.`}
+        message={`This replaces everything in the app. You can undo it in Settings for ${SNAPSHOT_RETENTION_DAYS} days.`}
       />
       {rowCounts && (
         <CountTable

@@ -36,7 +36,7 @@ export function UndoImportScreen(): ReactNode {
       footer={<ActionFooter progressTitle="Checking the copy…" percent={percent} />}
     >
       {snapshots?.length === 0 && (
-        <EmptyState title="There is no import to undo." action={{ label: 'Go back', onPress: goBack }} />
+        <EmptyState title="Nothing to undo." action={{ label: 'Go back', onPress: goBack }} />
       )}
       {snapshots && snapshots.length > 0 && (
         <CardList>
