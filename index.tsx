@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { registerWidgetTaskHandler } from 'react-native-android-widget';
 
 import { runAndroidWidgetTask } from './src/platform/android-widgets/android-widget-task';
-import { enableForegroundNotifications } from './src/platform/notification-adapter';
 import { phoneServices } from './src/platform/phone-services';
 import { AppRoot } from './src/root/app-root';
 
@@ -15,6 +14,5 @@ function PhoneApp(): ReactNode {
 }
 
 void SplashScreen.preventAutoHideAsync();
-enableForegroundNotifications();
 registerWidgetTaskHandler((task) => runAndroidWidgetTask(phoneServices, task));
 registerRootComponent(PhoneApp);

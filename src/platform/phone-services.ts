@@ -14,7 +14,7 @@ import { fileAdapter } from './file-adapter';
 import { createIosWidgetAdapter } from './ios-widgets/ios-widget-adapter';
 import { clockAdapter, getLocaleSettings } from './locale-adapter';
 import { NativeDateTimePicker } from './native-date-time-picker';
-import { notificationAdapter } from './notification-adapter';
+import { createNotificationAdapter } from './notification-adapter';
 import { screenReaderAdapter } from './screen-reader-adapter';
 import { openSqliteDriver } from './sqlite-adapter';
 import { createDatabase } from '../db/database';
@@ -32,7 +32,7 @@ export const phoneServices: Services = {
   screenReader: screenReaderAdapter,
   dialogs: dialogAdapter,
   files: fileAdapter,
-  notifications: notificationAdapter,
+  notifications: createNotificationAdapter(),
   widgets: Platform.OS === 'ios' ? createIosWidgetAdapter() : androidWidgetAdapter,
   authentication: authenticationAdapter,
   DateTimePicker: NativeDateTimePicker,

@@ -18,7 +18,11 @@ export const HABIT_CLICK_ACTION = 'SET_HABIT_CHECK';
 
 const FILL_STYLE = { width: 'match_parent', height: 'match_parent' } as const;
 const PADDING = 16;
+const MIN_HEIGHT_WITH_HEADING = 140;
 const RING_DIAMETER = 88;
+/** A circle of radius 11 that starts at the top and runs clockwise. */
+const RING_PATH = 'M12 1a11 11 0 0 1 0 22a11 11 0 0 1 0-22';
+const RING_PATH_LENGTH = 2 * Math.PI * 11;
 
 type HabitsWidgetProps = AndroidWidgetProps<HabitsWidgetContent>;
 
@@ -37,7 +41,7 @@ export function AndroidHabitsWidget(props: HabitsWidgetProps): JSX.Element {
             color={colors.text}
             fontSize={17}
             lineHeight={23}
-            maxLines={4}
+            maxLines={countLines(props.height - 3 * PADDING, 23)}
           />
         </FlexWidget>
       </WidgetFrame>
@@ -54,13 +58,21 @@ export function AndroidHabitsWidget(props: HabitsWidgetProps): JSX.Element {
   );
 }
 
-function SmallLayout({ content: { date, dueHabits }, scheme, width }: HabitsWidgetProps): JSX.Element {
+function SmallLayout({
+  content: { date, dueHabits },
+  scheme,
+  width,
+  height,
+}: HabitsWidgetProps): JSX.Element {
   const colors = palettes[scheme];
   const checkedCount = countCheckedHabits(dueHabits);
   const barStyle = { width: width - 2 * PADDING, height: 6, borderRadius: 3 };
+  const isCompact = height < MIN_HEIGHT_WITH_HEADING;
   return (
-    <FlexWidget style={{ ...FILL_STYLE, padding: PADDING }}>
-      <Heading colors={colors} />
+    <FlexWidget
+      style={{ ...FILL_STYLE, paddingHorizontal: PADDING, paddingVertical: isCompact ? 10 : PADDING }}
+    >
+      {!isCompact && <Heading colors={colors} />}
       <WidgetText
         text={`${checkedCount} of ${dueHabits.length}`}
         font="serifSemibold"
@@ -132,12 +144,9 @@ function Heading({ colors }: { colors: Colors }): JSX.Element {
 
 function ProgressRing({ habits, colors }: { habits: WidgetHabit[]; colors: Colors }): JSX.Element {
   const checkedCount = countCheckedHabits(habits);
-  // A path, because SVG renderers disagree on where the dashes of a `circle` start.
-  const circle = `path d="M12 1a11 11 0 0 1 0 22a11 11 0 0 1 0-22" stroke-width="2"`;
-  const circumference = 2 * Math.PI * 11;
-  const track = `<${circle} stroke="${colors.surfaceMuted}"/>`;
-  const dashes = `${(circumference * checkedCount) / habits.length} ${circumference}`;
-  const arc = `<${circle} stroke="${colors.primary}" stroke-dasharray="${dashes}"/>`;
+  const dashes = `${(RING_PATH_LENGTH * checkedCount) / habits.length} ${RING_PATH_LENGTH}`;
+  const track = `<path d="${RING_PATH}" stroke-width="2" stroke="${colors.surfaceMuted}"/>`;
+  const arc = `<path d="${RING_PATH}" stroke-width="2" stroke="${colors.primary}" stroke-dasharray="${dashes}"/>`;
   return (
     <OverlapWidget style={{ width: RING_DIAMETER, height: RING_DIAMETER }}>
       <WidgetIcon size={RING_DIAMETER} markup={checkedCount > 0 ? track + arc : track} />

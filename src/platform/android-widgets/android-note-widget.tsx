@@ -31,7 +31,13 @@ export function AndroidNoteWidget({
             size={13}
             markup={`<path d="${NOTE_ICON_PATH}" stroke="${colors.accent}" stroke-width="2"/>`}
           />
-          <WidgetText text={heading} font="sansSemibold" color={colors.accent} fontSize={12} />
+          <WidgetText
+            text={heading}
+            truncate="MIDDLE"
+            font="sansSemibold"
+            color={colors.accent}
+            fontSize={12}
+          />
         </FlexWidget>
         <WidgetText
           text={text}

@@ -69,15 +69,23 @@ interface WidgetTextProps extends Omit<TextWidgetStyle, 'color' | 'fontFamily'> 
   font: keyof typeof FONT_FAMILIES;
   color: string;
   maxLines?: number;
+  truncate?: 'MIDDLE' | 'END';
 }
 
 /** Ignores the system's text size, because `maxLines` is calculated from the widget's height. */
-export function WidgetText({ text, font, color, maxLines = 1, ...style }: WidgetTextProps): JSX.Element {
+export function WidgetText({
+  text,
+  font,
+  color,
+  maxLines = 1,
+  truncate = 'END',
+  ...style
+}: WidgetTextProps): JSX.Element {
   return (
     <TextWidget
       text={text}
       maxLines={maxLines}
-      truncate="END"
+      truncate={truncate}
       allowFontScaling={false}
       style={{ ...style, fontFamily: FONT_FAMILIES[font], color: toHexColor(color) }}
     />

@@ -83,7 +83,7 @@ export function IosHabitsWidget(
       target={`${isChecked ? 'uncheck' : 'check'}:${id}:${date}`}
       onPress={() => ({
         actions: actions.concat({
-          actionId: `${Date.now()}:${actions.length}`,
+          actionId: `${date}:${actions.length}:${Date.now()}`,
           habitId: id,
           date,
           isChecked: !isChecked,

@@ -13,7 +13,13 @@ export function NoteWidgetPreview({ content, size }: WidgetPreviewProps<NoteWidg
     <PreviewFrame name="Pinned note" size={size} background="accentContainer" style={styles.frame}>
       <Row gap="xs">
         <Icon icon={StickyNote} color="accent" size={13} />
-        <PreviewText variant="caption" weight="semibold" color="accent" style={styles.heading}>
+        <PreviewText
+          variant="caption"
+          weight="semibold"
+          color="accent"
+          ellipsizeMode="middle"
+          style={styles.heading}
+        >
           {content.heading}
         </PreviewText>
       </Row>

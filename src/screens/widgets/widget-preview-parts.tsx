@@ -36,7 +36,7 @@ export function PreviewFrame({
       >
         {children}
       </View>
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text variant="caption" color="textSecondary" align="center" isCompact>
         {name}
       </Text>
     </Column>
