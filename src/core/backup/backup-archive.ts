@@ -1,8 +1,10 @@
 import JSZip from 'jszip';
 
 import { BackupError } from './backup-error';
+import { readZipHeaders, type ZipHeader } from './zip-headers';
 import { consumeZipStream } from './zip-stream';
 import { concatenateBytes } from '../../lib/bytes';
+import { updateCrc32 } from '../../lib/crc32';
 import type { ProgressListener } from '../../lib/progress';
 import type { ReadableFile } from '../../services/file-service';
 
@@ -35,7 +37,7 @@ export async function createArchive(
 }
 
 /** Verifies the packed size, the inflated size and the CRCs of `file`, and finds its two entries. */
-export async function openArchive(file: ReadableFile): Promise<ArchiveEntries> {
+export async function openArchive(file: ReadableFile, onProgress: ProgressListener): Promise<ArchiveEntries> {
   if (file.byteCount === 0) throw new BackupError('empty', 'File has 0 bytes');
   validateByteCount(file.byteCount);
   const bytes = await file.readBytes();
@@ -48,8 +50,10 @@ export async function openArchive(file: ReadableFile): Promise<ArchiveEntries> {
   });
   const entries = findEntries(zip);
   try {
-    await validateInflatedSize(zip);
-    await JSZip.loadAsync(bytes, { checkCRC32: true });
+    const headers = readZipHeaders(bytes);
+    validateByteCount(sumByteCounts(headers));
+    await verifyEntry(entries.manifestEntry, headers);
+    await verifyEntry(entries.dataEntry, headers, onProgress);
   } catch (cause) {
     throw cause instanceof BackupError
       ? cause
@@ -90,15 +94,29 @@ function findEntries(zip: JSZip): ArchiveEntries {
   return entries;
 }
 
-/** Counts the bytes without keeping them, because a header can understate the size. */
-async function validateInflatedSize(zip: JSZip): Promise<void> {
+/** Keeps none of the bytes, and stops at the declared size, because a header can understate it. */
+async function verifyEntry(
+  entry: JSZip.JSZipObject,
+  headers: ZipHeader[],
+  onProgress?: ProgressListener,
+): Promise<void> {
+  const maxByteCount = sumByteCounts(headers);
   let byteCount = 0;
-  for (const entry of zip.filter((_path, { dir }) => !dir)) {
-    await consumeZipStream(entry.internalStream('uint8array'), (chunk) => {
-      byteCount += chunk.length;
-      validateByteCount(byteCount);
-    });
+  let crc32 = 0;
+  await consumeZipStream(entry.internalStream('uint8array'), (chunk, fraction) => {
+    byteCount += chunk.length;
+    if (byteCount > maxByteCount)
+      throw new Error(`"${entry.name}" exceeds the declared ${maxByteCount} bytes`);
+    crc32 = updateCrc32(crc32, chunk);
+    onProgress?.(fraction);
+  });
+  if (!headers.some((header) => header.byteCount === byteCount && header.crc32 === crc32)) {
+    throw new Error(`No header declares the ${byteCount} bytes and CRC ${crc32} of "${entry.name}"`);
   }
+}
+
+function sumByteCounts(headers: ZipHeader[]): number {
+  return headers.reduce((sum, { byteCount }) => sum + byteCount, 0);
 }
 
 function validateByteCount(byteCount: number): void {

@@ -31,9 +31,9 @@ export async function createBackupFile(
 
 /** Throws a `BackupError` for a file that cannot be imported. It does not touch the database. */
 export async function readBackupFile(file: ReadableFile, onProgress?: ProgressListener): Promise<Backup> {
-  const { manifestEntry, dataEntry } = await openArchive(file);
+  const { manifestEntry, dataEntry } = await openArchive(file, scaleProgress(onProgress, 0, 0.25));
   const manifest = parseManifest(await readJsonEntry(manifestEntry));
-  const data = await readJsonEntry(dataEntry, scaleProgress(onProgress, 0.2, 0.5));
+  const data = await readJsonEntry(dataEntry, scaleProgress(onProgress, 0.25, 0.5));
   const rowsByTable = await parseData(data, manifest, scaleProgress(onProgress, 0.5, 1));
   return { exportedAt: manifest.exportedAt, rowsByTable };
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { exportBackup } from './backup-export';
 import { BackupError } from './backup-error';
+import { exportBackup } from './backup-export';
 import { deleteAllData } from './data-deletion';
 import { insertHistorySample } from '../../../dev/sample-data/history-sample';
 import { insertTypicalSample } from '../../../dev/sample-data/typical-sample';

@@ -21,12 +21,15 @@ export function consumeZipStream(
 ): Promise<void> {
   return new Promise((resolve, reject) => {
     let batchByteCount = 0;
+    let isPaused = false;
     let hasFailed = false;
 
     async function pauseForRender(): Promise<void> {
-      batchByteCount = 0;
+      isPaused = true;
       stream.pause();
       await yieldToEventLoop();
+      isPaused = false;
+      batchByteCount = 0;
       if (!hasFailed) stream.resume();
     }
 
@@ -36,7 +39,7 @@ export function consumeZipStream(
       try {
         onChunk(chunk, percent / 100);
         batchByteCount += chunk.length;
-        if (batchByteCount >= BYTES_PER_BATCH) void pauseForRender();
+        if (batchByteCount >= BYTES_PER_BATCH && !isPaused) void pauseForRender();
       } catch (error) {
         hasFailed = true;
         stream.pause();

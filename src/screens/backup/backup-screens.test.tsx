@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import { chooseFile, confirmDeletion, confirmImport } from '../../../test/backup-actions';
 import {
@@ -22,7 +23,6 @@ import {
 } from '../../../test/render-app';
 import { addJournalEntry } from '../../../test/test-records';
 import { MS_PER_DAY } from '../../lib/local-date';
-import { router } from 'expo-router';
 
 describe('export', () => {
   test('shows its date in Settings once the user has kept the file', async () => {
