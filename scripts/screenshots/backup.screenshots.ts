@@ -1,5 +1,5 @@
 import { captureScreen } from './capture';
-import { chooseFile } from '../../e2e/backup-page';
+import { chooseFile, confirmImport } from '../../e2e/backup-page';
 import { enterText, getControl, launchApp, pressButton, scrollDown, test } from '../../e2e/preview-page';
 
 const BACKUP_PATH = 'test/fixtures/backup-v1.zip';
@@ -46,8 +46,7 @@ test('import and undo', async ({ page }) => {
     await captureScreen(page, 'backup-import-progress');
     await route.continue();
   });
-  await pressButton(page, 'Replace all');
-  await getControl(page, 'heading', 'Good morning').waitFor({ timeout: 60_000 });
+  await confirmImport(page);
   await page.getByRole('alert').waitFor({ state: 'hidden' });
   await pressButton(page, 'Settings');
   await scrollDown(page, 1000);

@@ -4,7 +4,9 @@ import { version } from '../../../package.json';
 import { createTestApp } from '../../../test/create-test-app';
 import { flushUpdates, pressButton, renderApp } from '../../../test/render-app';
 
-const getLockSwitch = () => screen.getByRole('switch', { name: 'Lock the journal' });
+const getLockSwitch = () => screen.getByLabelText('Lock the journal');
+// `toBeChecked` does not support Android's native switch, whose state is its `on` prop.
+const isLockSwitchOn = () => getLockSwitch().props.on ?? getLockSwitch().props.value;
 
 async function setLockSwitch(isOn) {
   fireEvent(getLockSwitch(), 'valueChange', isOn);
@@ -13,11 +15,11 @@ async function setLockSwitch(isOn) {
 
 test('turns the journal lock on', async () => {
   await renderApp(await createTestApp(), '/settings');
-  expect(getLockSwitch()).not.toBeChecked();
+  expect(isLockSwitchOn()).toBe(false);
 
   await setLockSwitch(true);
 
-  expect(getLockSwitch()).toBeChecked();
+  expect(isLockSwitchOn()).toBe(true);
 });
 
 test('keeps the journal lock on when authentication fails', async () => {
@@ -28,7 +30,7 @@ test('keeps the journal lock on when authentication fails', async () => {
 
   await setLockSwitch(false);
 
-  expect(getLockSwitch()).toBeChecked();
+  expect(isLockSwitchOn()).toBe(true);
 });
 
 test('explains that the journal lock needs a passcode', async () => {
@@ -39,7 +41,7 @@ test('explains that the journal lock needs a passcode', async () => {
   await setLockSwitch(true);
 
   expect(screen.getByRole('alert')).toHaveTextContent(/Set a passcode/);
-  expect(getLockSwitch()).not.toBeChecked();
+  expect(isLockSwitchOn()).toBe(false);
 });
 
 test('shows the app’s version under About', async () => {
