@@ -6,7 +6,7 @@ import { createNotificationAdapter } from './notification-adapter';
 
 jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'app.example' } } }));
 jest.mock('expo-intent-launcher', () => ({
-  ...jest.requireActual('expo-intent-launcher'),
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
   startActivityAsync: jest.fn(),
 }));
 jest.mock('expo-notifications', () => ({

@@ -19,6 +19,7 @@ jest.mock('react-native-android-widget', () => ({
 }));
 
 const SIZES = {
+  compact: { width: 150, height: 110 },
   small: { width: 150, height: 160 },
   medium: { width: 330, height: 160 },
   tall: { width: 330, height: 260 },
@@ -110,6 +111,7 @@ test.each([
 });
 
 test.each([
+  ['compact', ['0 of 5', 'A']],
   ['medium', ['0/5', '+2 more', 'A', 'B', 'C']],
   ['tall', ['0/5', 'A', 'B', 'C', 'D', 'E']],
 ])('shows the habits that fit at size %s', async (size, expectedTexts) => {

@@ -63,7 +63,7 @@ export function IosVerseWidget(
   const showsLandscape = widgetRenderingMode === 'fullColor';
 
   return (
-    <ZStack modifiers={[containerBackground(palettes[scheme].surface, 'widget'), widgetURL(content.url)]}>
+    <ZStack modifiers={[containerBackground(palettes.light.primary, 'widget'), widgetURL(content.url)]}>
       {showsLandscape && (
         <Image assetName={`landscape-${size}-${scheme}`} modifiers={[resizable(), accessibilityHidden()]} />
       )}
