@@ -1,10 +1,12 @@
 import { runDataReplacement } from './data-replacement';
 import { syncDevice } from './device-sync';
+import { importBytes } from '../../../test/backup-helpers';
 import { createTestApp } from '../../../test/create-test-app';
 import { createFakeNotifications } from '../../../test/fakes/fake-notifications';
 import { listHabitChecks } from '../../../test/list-habit-checks';
 import { addHabit } from '../../../test/test-records';
 import { yieldToEventLoop } from '../../lib/event-loop';
+import { createBackupFile } from '../backup/backup-file';
 import { deleteHabit } from '../habits/habit-repository';
 
 async function createSyncedApp() {
@@ -26,9 +28,11 @@ const listPendingTitles = (app) => [
 ];
 
 test('leaves only the reminders of the imported habits pending', async () => {
-  const { app, habitId } = await createSyncedApp();
+  const { app } = await createSyncedApp();
+  const sourceApp = await createTestApp();
+  await addHabit(sourceApp, { title: 'New', reminderTime: '06:00' });
 
-  await replaceHabit(app, habitId, { title: 'New', reminderTime: '06:00' });
+  await importBytes(app, await sourceApp.read(createBackupFile, sourceApp.clock.getNow()));
 
   expect(listPendingTitles(app)).toEqual(['New']);
 });
