@@ -1,3 +1,6 @@
+import { savePrayerRequest } from '../src/core/prayers/prayer-repository';
+import { startReadingPlan } from '../src/core/reading/reading-plan-repository';
+import { ALL_WEEKDAYS } from '../src/lib/local-date';
 import { saveChecklist, setChecklistItemDone } from '../src/core/checklists/checklist-repository';
 import { saveDeadline } from '../src/core/deadlines/deadline-repository';
 import { saveGoal } from '../src/core/goals/goal-repository';
@@ -62,4 +65,12 @@ export function addDeadline(app, values = {}) {
 
 export function addJournalEntry(app, values = {}) {
   return app.write(saveJournalEntry, { date: '2027-01-12', title: '', body: 'Amen.', ...values });
+}
+
+export function addPrayerRequest(app, values = {}) {
+  return app.write(savePrayerRequest, { title: 'Dad’s scan', details: '', weekdays: ALL_WEEKDAYS, projectId: null, ...values });
+}
+
+export function addReadingPlan(app, values = {}) {
+  return app.write(startReadingPlan, { templateId: null, title: 'My plan', days: [[43_003], [43_004]], startDay: 1, ...values });
 }

@@ -1,3 +1,4 @@
+import { insertReadingPlan } from './sample-reading-plans';
 import type { Insertable } from 'kysely';
 
 import type { SampleContext } from './sample-context';
@@ -57,7 +58,8 @@ export async function insertHistorySample(sample: SampleContext, yearCount: numb
     insertPlannerItems,
     insertAnsweredRequests,
   ])
-    await insert(history);
+    { await insert(history); }
+for (let year = yearCount; year >= 1; year--) await insertReadingPlan(sample, 'bible-in-a-year', 365, 300 - year * 365);
 }
 
 async function insertEntries({

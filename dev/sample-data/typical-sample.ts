@@ -1,3 +1,5 @@
+import { insertReadingPlan } from './sample-reading-plans';
+import { insertPrayerRequests } from './typical-prayers';
 import { type SampleContext, shiftContext } from './sample-context';
 import { insertVerseAnnotations } from './typical-bible';
 import { insertJournalEntries } from './typical-journal';
@@ -32,9 +34,9 @@ export async function insertTypicalSample(
     insertHabits,
     insertGoals,
     insertChecklists,
-    insertDeadlines,
-  ]) {
+    insertDeadlines, insertPrayerRequests]) {
     await insert(sample);
   }
-  return sample;
+  await insertReadingPlan(sample, 'gospels', 31);
+return sample;
 }

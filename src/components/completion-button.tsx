@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+
 
 import { useServices } from '../hooks/use-services';
 import { Button } from '../ui/button';
-import { screenStyles } from '../ui/screen';
+
 
 interface CompletionButtonProps {
   isDone: boolean;
@@ -13,7 +13,7 @@ interface CompletionButtonProps {
   onChange: (isDone: boolean) => void;
 }
 
-/** The main action at the foot of a detail screen, which marks the item as done or undoes that. */
+/** A large button that marks something as done, or undoes that. */
 export function CompletionButton({
   isDone,
   openLabel,
@@ -22,7 +22,7 @@ export function CompletionButton({
 }: CompletionButtonProps): ReactNode {
   const { playHaptic } = useServices();
   return (
-    <View style={screenStyles.footer}>
+    
       <Button
         role="checkbox"
         aria-checked={isDone}
@@ -34,6 +34,6 @@ export function CompletionButton({
           onChange(!isDone);
         }}
       />
-    </View>
+    
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BackBar } from './back-bar';
-import { Screen, ScreenScrollView } from '../ui/screen';
+import { Screen, ScreenScrollView, screenStyles } from '../ui/screen';
 import { Column } from '../ui/stack';
 import { Text } from '../ui/text';
 import { spacing } from '../ui/tokens';
@@ -54,7 +54,7 @@ export function DetailScreen({ actions, footer, children, ...titleProps }: Detai
         <ScreenTitle {...titleProps} />
         {children}
       </ScreenScrollView>
-      {footer}
+      {footer && <Column style={screenStyles.footer}>{footer}</Column>}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { JournalGate } from './journal-gate';
 import { type ReactNode, useRef } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
@@ -14,22 +15,24 @@ import { Text } from '../ui/text';
 import { ToastHost } from '../ui/toast';
 import { TopBar } from '../ui/top-bar';
 
-interface FormScreenProps<Input extends FieldValues, Output> {
+interface FormScreenProps<Input extends FieldValues, Output, Result> {
   title: string;
   saveLabel?: string;
   form: UseFormReturn<Input, unknown, Output>;
-  save: (connection: Connection, values: Output, context: WriteContext) => Promise<unknown>;
+  save: (connection: Connection, values: Output, context: WriteContext) => Promise<Result>;
+/** Called after the form has closed. */
+onSaved?: (result: Result) => void;
+/** Puts the form under the journal lock. Its route must be pushed: the app switcher's blur can miss a modal. */
+isPrivate?: boolean;
   children: ReactNode;
 }
 
 /** A modal form. It validates and saves once, stays open after a failure, and asks before discarding. */
-export function FormScreen<Input extends FieldValues, Output>({
+export function FormScreen<Input extends FieldValues, Output, Result>({
   title,
   saveLabel = 'Save',
   form,
-  save,
-  children,
-}: FormScreenProps<Input, Output>): ReactNode {
+  save, onSaved, isPrivate, children }: FormScreenProps<Input, Output, Result>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const disableGuard = useDiscardGuard(isDirty, {
     title: 'Discard your changes?',
@@ -38,9 +41,7 @@ export function FormScreen<Input extends FieldValues, Output>({
   // A ref, because a second tap can arrive before the next render.
   const isSavingRef = useRef(false);
   const { mutate } = useDatabaseMutation(save, {
-    onSuccess() {
-      disableGuard();
-      goBack();
+    onSuccess(result) { disableGuard(); goBack(); onSaved?.(result);
     },
   });
 
@@ -50,8 +51,7 @@ export function FormScreen<Input extends FieldValues, Output>({
     mutate(values, { onError: () => (isSavingRef.current = false) });
   }
 
-  return (
-    <Screen omittedInset={Platform.OS === 'ios' ? 'top' : undefined}>
+  const content = ( <Screen omittedInset={Platform.OS === 'ios' && !isPrivate ? 'top' : undefined}>
       <TopBar
         actions={<Button size="small" label={saveLabel} onPress={() => form.handleSubmit(saveOnce)()} />}
       >
@@ -66,6 +66,7 @@ export function FormScreen<Input extends FieldValues, Output>({
       <ToastHost />
     </Screen>
   );
+return isPrivate ? <JournalGate>{content}</JournalGate> : content;
 }
 
 const styles = StyleSheet.create({

@@ -1,8 +1,8 @@
-import type { QueryKey } from '@tanstack/react-query';
+import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useDatabaseQuery } from './use-database-query';
 import type { Connection } from '../db/database';
+import { useDatabaseQuery } from './use-database-query';
 
 const PAGE_SIZE = 50;
 
@@ -11,19 +11,22 @@ export interface PagedItems<Item> {
   loadMore: () => void;
 }
 
+/** Returns a row limit that grows page by page, and starts again when `queryKey` changes. */
+export function usePageLimit(queryKey: QueryKey): [limit: number, raiseLimit: () => void] {
+  const keyHash = hashKey(queryKey);
+  const [state, setState] = useState({ keyHash, limit: PAGE_SIZE });
+  const limit = state.keyHash === keyHash ? state.limit : PAGE_SIZE;
+  return [limit, () => setState({ keyHash, limit: limit + PAGE_SIZE })];
+}
+
 /** Reads the first `limit` items of a long list, and raises `limit` as the user scrolls. */
-export function usePagedQuery<Item>(
-  queryKey: QueryKey,
-  read: (connection: Connection, limit: number) => Promise<Item[]>,
-): PagedItems<Item> {
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const items = useDatabaseQuery([...queryKey, limit], (connection) => read(connection, limit), {
-    keepsPreviousData: true,
-  });
+export function usePagedQuery<Item>(queryKey: QueryKey, read: (connection: Connection, limit: number) => Promise<Item[]>): PagedItems<Item> {
+  const [limit, raiseLimit] = usePageLimit(queryKey);
+  const items = useDatabaseQuery([...queryKey, limit], (connection) => read(connection, limit), { keepsPreviousData: true });
   return {
     items,
     loadMore() {
-      if (items?.length === limit) setLimit(limit + PAGE_SIZE);
+      if (items?.length === limit) raiseLimit();
     },
   };
 }

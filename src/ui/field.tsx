@@ -9,7 +9,7 @@ export interface FieldProps {
   label: string;
   hint?: string;
   error?: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A control or a group of rows under an overline label, with its hint and error below. */

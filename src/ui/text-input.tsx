@@ -1,5 +1,5 @@
 import { type ReactNode, type Ref, use } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { StyleSheet, TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
 
 import { ColorSchemeContext, useColors } from './theme';
 import { type TextVariant, typography } from './tokens';
@@ -19,9 +19,7 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={use(ColorSchemeContext)}
-      style={[
-        font,
-        { color: colors.text, padding: 0 },
+      style={[styles.input, font, { color: colors.text },
         props.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
       ]}
@@ -29,3 +27,7 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
     />
   );
 }
+
+const styles = StyleSheet.create({
+  input: { padding: 0 },
+});

@@ -40,10 +40,7 @@ export function SegmentText({ segment, showsNumber, isPressable }: SegmentTextPr
       <InlineText
         style={[
           verse.text === null && [styles.italic, { color: colors.textSecondary }],
-          emphasizedVerseIds.includes(verse.verseId) && [
-            styles.emphasized,
-            { backgroundColor: colors.primaryContainer, textDecorationColor: colors.primary },
-          ],
+          emphasizedVerseIds.includes(verse.verseId) && (highlight ? styles.underlined : { backgroundColor: colors.border }),
           highlight && { backgroundColor: colors[`${highlight}Highlight`] },
         ]}
       >
@@ -86,5 +83,5 @@ function StyledRun({ run: { text, styles: runStyles } }: { run: TextRun }): Reac
 const styles = StyleSheet.create({
   number: { fontFamily: 'Inter', fontWeight: '500' },
   italic: { fontStyle: 'italic' },
-  emphasized: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  underlined: { textDecorationLine: 'underline' },
 });

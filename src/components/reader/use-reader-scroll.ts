@@ -1,66 +1,52 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useRef } from 'react';
+import { type RefObject, useRef, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { listVersePositions, type ReaderItem } from '../../core/bible/reader-items';
+import { findVersePosition, listVersePositions, type ReaderItem } from '../../core/bible/reader-items';
 import type { VerseId } from '../../core/bible/verse-ref';
 import { useExitListener } from '../../hooks/use-exit-listener';
 
-/** The distance from the top of the list at which the current verse stands. */
-const READING_LINE_OFFSET = 56;
+/** The distance from the top of the list at which the current verse starts. */
+const READING_LINE_OFFSET = 64;
 const SCROLL_DEBOUNCE_MS = 250;
 
-interface ReaderScrollProps extends Pick<
-  FlashListProps<ReaderItem>,
-  'initialScrollIndex' | 'onLoad' | 'onScroll'
-> {
+interface ReaderScrollProps extends Pick<FlashListProps<ReaderItem>, 'onLoad' | 'onScroll' | 'style'> {
   ref: RefObject<FlashListRef<ReaderItem> | null>;
 }
 
 /** Returns the list props that open the reader at `initialVerseId` and report the verse being read. */
-export function useReaderScroll(
-  items: ReaderItem[],
-  initialVerseId: VerseId | undefined,
-  onReadVerse?: (verseId: VerseId) => void,
-): ReaderScrollProps {
+export function useReaderScroll(items: ReaderItem[], initialVerseId: VerseId | undefined, onReadVerse?: (verseId: VerseId) => void): ReaderScrollProps {
   const ref = useRef<FlashListRef<ReaderItem>>(null);
-  const findInitialVerse = (item: ReaderItem) =>
-    listVersePositions(item).find(({ verseId }) => verseId === initialVerseId);
-  const index = initialVerseId === undefined ? -1 : items.findIndex(findInitialVerse);
-  const fraction = (items[index] && findInitialVerse(items[index])?.fraction) ?? 0;
+  const [{ index, fraction }] = useState(() => findVersePosition(items, initialVerseId));
   // The first verse is shown with the chapter heading above it.
-  const needsScroll = index + fraction > 1;
+  const [phase, setPhase] = useState<'hidden' | 'positioning' | 'reading'>(index + fraction > 1 ? 'hidden' : 'reading');
 
-  function scrollToInitialVerse(): void {
-    if (!needsScroll) return;
-    const height = ref.current?.getLayout(index)?.height ?? 0;
-    void ref.current?.scrollToIndex({
-      index,
-      viewOffset: Math.ceil(height * fraction) - READING_LINE_OFFSET + 1,
-      animated: false,
-    });
+  // `initialScrollIndex` of FlashList 2.0.2 can leave the rows after that index undrawn.
+  async function scrollToInitialVerse(): Promise<void> {
+    if (phase === 'reading' || !ref.current) return;
+    // `viewPosition` aligns the same fraction of the row and of the list; the offset cancels the list's part.
+    const viewOffset = ref.current.getWindowSize().height * fraction - READING_LINE_OFFSET;
+    await ref.current.scrollToIndex({ index, viewPosition: fraction, viewOffset, animated: false });
+    setPhase('reading');
   }
 
   const reportVerse = useDebouncedCallback((scrollOffset: number) => {
-    const readingLine = scrollOffset + READING_LINE_OFFSET;
     const verses = items.flatMap((item, itemIndex) => {
       const layout = ref.current?.getLayout(itemIndex);
-      return layout
-        ? listVersePositions(item).map(({ verseId, fraction }) => ({
-            verseId,
-            y: layout.y + layout.height * fraction,
-          }))
-        : [];
+      return layout ? listVersePositions(item).map((position) => ({ ...position, y: layout.y + layout.height * position.fraction })) : [];
     });
-    const currentVerse = verses.findLast(({ y }) => y <= readingLine) ?? verses[0];
+    const currentVerse = verses.findLast(({ y }) => y <= scrollOffset + READING_LINE_OFFSET + 1) ?? verses[0];
     if (currentVerse) onReadVerse?.(currentVerse.verseId);
   }, SCROLL_DEBOUNCE_MS);
   useExitListener(reportVerse.flush);
 
   return {
     ref,
-    initialScrollIndex: needsScroll ? index : undefined,
+    style: { opacity: phase === 'hidden' ? 0 : 1 },
     onLoad: scrollToInitialVerse,
-    onScroll: (event) => reportVerse(event.nativeEvent.contentOffset.y),
+    onScroll({ nativeEvent }) {
+      if (phase === 'reading') reportVerse(nativeEvent.contentOffset.y);
+      else setPhase((currentPhase) => (currentPhase === 'hidden' ? 'positioning' : currentPhase));
+    },
   };
 }

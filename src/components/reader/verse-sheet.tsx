@@ -1,3 +1,11 @@
+import Feather from 'lucide-react-native/icons/feather';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { countCitingEntries } from '../../core/journal/journal-previews';
+import { appendToTodayEntry } from '../../core/journal/journal-repository';
+import { useDatabaseMutation } from '../../hooks/use-database-mutation';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useFormatter } from '../../hooks/use-formatter';
+import { useJournalLock } from '../../hooks/use-journal-lock';
 import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import Columns2 from 'lucide-react-native/icons/columns-2';
@@ -38,6 +46,11 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
   const { verseId, displayId, layout } = verse;
   const { isPinned, togglePin } = useVersePin(verseId);
   const { hasText, copyVerses, shareVerses } = useVerseSharing([verse]);
+const { formatCount } = useFormatter();
+const { isLocked, unlock } = useJournalLock();
+const entryCount = useDatabaseQuery(['citingEntryCount', displayId], (connection) => countCitingEntries(connection, displayId)) ?? 0;
+const { mutate: addToJournal } = useDatabaseMutation(appendToTodayEntry, { onSuccess: (date) => router.push(`/journal/${date}`) });
+const label = formatVerseLabel(displayId);
 
   function runAndClose(action: () => void): void {
     action();
@@ -46,7 +59,7 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
   const openScreen = (path: string): void => runAndClose(() => router.push(path));
 
   return (
-    <Sheet title={formatVerseLabel(displayId)} onClose={onClose}>
+    <Sheet title={label} onClose={onClose}>
       <VerseExcerpt verse={verse} color="textSecondary" numberOfLines={3} />
       <Row gap="sm" align="stretch">
         <ActionTile
@@ -67,12 +80,14 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
           <Text>Highlight</Text>
           <HighlightPicker verses={[verse]} annotations={annotations} onPick={onClose} />
         </Row>
-        <ListRow
+        <ListRow icon={Feather} title="Write in today’s journal" onPress={() => runAndClose(() => unlock(() => addToJournal(label)))} />
+<ListRow
           icon={Columns2}
           title="Compare translations"
           onPress={() => openScreen(`/verses/${verseId}/compare`)}
         />
-        <ListRow icon={ListPlus} title="Select more verses" trailing={null} onPress={onSelectMore} />
+        {entryCount > 0 && !isLocked && <ListRow icon={NotebookPen} title="In your journal" value={formatCount(entryCount, 'entry', 'entries')} onPress={() => openScreen(`/verses/${verseId}/entries`)} />}
+<ListRow icon={ListPlus} title="Select more verses" trailing={null} onPress={onSelectMore} />
       </CardList>
       {layout.footnotes && (
         <Field label="Footnotes">

@@ -39,3 +39,12 @@ export function listVersePositions(item: ReaderItem): { verseId: VerseId; fracti
   });
   return starts.map(({ verseId, offset }) => ({ verseId, fraction: offset / characterCount }));
 }
+
+/** Returns the start of the list for a verse that is not in `items`. */
+export function findVersePosition(items: readonly ReaderItem[], verseId: VerseId | undefined): { index: number; fraction: number } {
+  for (const [index, item] of items.entries()) {
+    const position = listVersePositions(item).find((candidate) => candidate.verseId === verseId);
+    if (position) return { index, fraction: position.fraction };
+  }
+  return { index: 0, fraction: 0 };
+}

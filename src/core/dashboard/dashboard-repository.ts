@@ -1,7 +1,7 @@
+import { type DevotionalFlow, getDevotionalFlow } from '../devotional-flow/devotional-flow';
 import type { Connection } from '../../db/database';
 import { addDays } from '../../lib/local-date';
-import { getDailyVerseId } from '../bible/daily-verse';
-import { getVerse, type Verse } from '../bible/verse-repository';
+import type { Verse } from '../bible/verse-repository';
 import { type Checklist, listTodayChecklists } from '../checklists/checklist-repository';
 import { type Deadline, listOpenDeadlinesBefore } from '../deadlines/deadline-repository';
 import { type Goal, listGoals } from '../goals/goal-repository';
@@ -12,7 +12,7 @@ import { listPinnedVerses, type PinnedVerse } from '../verses/pin-repository';
 const UPCOMING_DAY_COUNT = 7;
 
 export interface Dashboard {
-  dailyVerse: Verse;
+  dailyVerse: Verse; devotionalFlow: DevotionalFlow;
   habits: TodayHabit[];
   deadlines: Deadline[];
   checklists: Checklist[];
@@ -38,8 +38,8 @@ export async function getDashboard(
     ])
     .executeTakeFirstOrThrow();
 
-  return {
-    dailyVerse: await getVerse(connection, getDailyVerseId(today)),
+  const devotionalFlow = await getDevotionalFlow(connection, today);
+return { dailyVerse: devotionalFlow.verse, devotionalFlow,
     habits: await listTodayHabits(connection, today),
     deadlines: await listOpenDeadlinesBefore(connection, addDays(today, UPCOMING_DAY_COUNT + 1), timeZone),
     checklists: await listTodayChecklists(connection),

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Connection } from '../../db/database';
 import { yieldToEventLoop } from '../../lib/event-loop';
 import type { LocalDate } from '../../lib/local-date';
-import { getPassagePreview, type PassagePreview } from '../references/passage';
+import { listPassagePreviews, type PassagePreview } from '../references/passage';
 import { findCitedPassages } from '../references/prose-references';
 
 const REBUILD_BATCH_SIZE = 25;
@@ -58,10 +58,5 @@ export async function listCitedPassages(connection: Connection, date: LocalDate)
     .where('date', '=', date)
     .orderBy('sortOrder')
     .execute();
-  const previews: PassagePreview[] = [];
-  for (const citation of citations) {
-    const preview = await getPassagePreview(connection, citation);
-    if (preview) previews.push(preview);
-  }
-  return previews;
+  return listPassagePreviews(connection, citations);
 }

@@ -27,3 +27,7 @@ export function getItemPath(collection: ItemCollection, id: string): string {
 export function getFormPath(collection: ItemCollection, id: string): string {
   return `/${collection}/form?id=${encodeURIComponent(id)}`;
 }
+
+export function getPlanDayPath({ planId, day }: { planId: string; day: number }): string {
+  return `${getItemPath('reading-plans', planId)}/${day}`;
+}

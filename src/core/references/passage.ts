@@ -28,7 +28,7 @@ export function formatPassage({ startId, endId }: Passage): string {
 }
 
 /** Returns null for a verse number that only another translation uses. */
-export async function getPassagePreview(
+async function getPassagePreview(
   connection: Connection,
   passage: Passage,
 ): Promise<PassagePreview | null> {
@@ -52,4 +52,17 @@ export async function getPassagePreview(
     text: verses.map(({ text }, index) => (index < MAX_PREVIEW_VERSE_COUNT ? text : '…')).join(' ') || null,
     path: isWholeChapter ? getChapterPath(start) : getVersePath(verses[0]?.verseId ?? passage.startId),
   };
+}
+
+export async function listPassagePreviews(connection: Connection, passages: Passage[]): Promise<PassagePreview[]> {
+  const previews: PassagePreview[] = [];
+  for (const passage of removeDuplicatePassages(passages)) {
+    const preview = await getPassagePreview(connection, passage);
+    if (preview) previews.push(preview);
+  }
+  return previews;
+}
+
+export function removeDuplicatePassages(passages: Passage[]): Passage[] {
+  return [...new Map(passages.map((passage) => [formatPassage(passage), passage])).values()];
 }

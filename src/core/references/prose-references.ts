@@ -1,11 +1,12 @@
-import type { Passage } from './passage';
+import { type Passage, removeDuplicatePassages } from './passage';
 import { parseReferences } from './reference-parser';
 import { BOOKS } from '../bible/books';
 
 const ORDINAL = String.raw`(?:[1-3](?:st|nd|rd)? ?|(?:i{1,3}|first|second|third) )`;
 const NUMBERED_BOOK = String.raw`${ORDINAL}(?:sa|ki|kg|ch|co|th|ti|pe|pt|jo|jn)[a-z]*`;
+const QUANTITY_UNIT = String.raw` *(?:%|(?:times?|more|(?:minute|hour|day|week|month|year)s?)\b)`;
 const RANGE_END = String.raw`(?: ?[-–—] ?\d{1,3}(?:[:.]\d{1,3})?)?`;
-const FURTHER_VERSES = String.raw`(?:(?:[;,] ?\d{1,3}:|, ?)(?!${NUMBERED_BOOK}\.? ?\d)\d{1,3}\b${RANGE_END})*`;
+const FURTHER_VERSES = String.raw`(?:(?:[;,] ?\d{1,3}:|, ?)(?!${NUMBERED_BOOK}\.? ?\d)\d{1,3}\b(?!${QUANTITY_UNIT})${RANGE_END})*`;
 
 /** A word followed by a chapter, or by a chapter and verses. Only these reach the slower parser. */
 const CANDIDATE_PATTERN = new RegExp(
@@ -22,7 +23,7 @@ const AMBIGUOUS_NAME_PATTERN =
   /^(acts|amos|daniel|esther|ezra|james|job|joel|john|jonah|joshua|jude|judges|luke|mark|matthew|micah|numbers|ruth|titus)$/;
 const READING_CUE_PATTERN =
   /(\b((re)?read(ing)?|stud(y|ied|ying)|memori[sz]\w+|finished|in|through|(sermon|preached|meditat\w+) on):? +|\()$/i;
-const QUANTITY_PATTERN = /^ *(%|(times?|more|(minute|hour|day|week|month|year)s?)\b)/i;
+const QUANTITY_PATTERN = new RegExp(`^${QUANTITY_UNIT}`, 'i');
 const CLOCK_SUFFIX_PATTERN = /^ ?[ap]\.?m\b/i;
 
 /** Returns the distinct passages that `text` cites, and ignores prose such as "met Mark 2 times". */
@@ -30,7 +31,7 @@ export function findCitedPassages(text: string): Passage[] {
   const passages = [...text.matchAll(CANDIDATE_PATTERN)]
     .filter((match) => isCitation(match, text))
     .flatMap(([candidate]) => parseReferences(candidate));
-  return [...new Map(passages.map((passage) => [`${passage.startId}-${passage.endId}`, passage])).values()];
+  return removeDuplicatePassages(passages);
 }
 
 function isCitation(match: RegExpExecArray, text: string): boolean {

@@ -1,8 +1,8 @@
-import { APOSTROPHES, HYPHENS, LIGATURE_EXPANSIONS } from '../../lib/search-characters';
+import { HYPHENS, LIGATURE_EXPANSIONS } from '../../lib/search-characters';
 
 /**
- * In `split`, hyphens and apostrophes separate words. `joined` repeats a text that has any with them
- * removed, so "Beth-el" is found as "Bethel" and "self-control" as "control".
+ * In `split`, hyphens separate words. `joined` repeats a text that has hyphens with them removed,
+ * so "Beth-el" is found as "Bethel" and "self-control" as "control".
  */
 export const SEARCH_INDEX_DEFINITION = `fts5(split, joined, content = '', columnsize = 0, tokenize = 'unicode61 remove_diacritics 2')`;
 
@@ -21,7 +21,7 @@ export function buildIndexRowSql(rowId: string, text: string, fromClause = ''): 
   const split = buildReplaceSql(text, Object.entries(LIGATURE_EXPANSIONS));
   const joined = buildReplaceSql(
     'split',
-    [...HYPHENS, ...APOSTROPHES].map((character) => [character, '']),
+    HYPHENS.map((character) => [character, '']),
   );
   // OFFSET prevents subquery flattening, which would evaluate `split` three times.
   return `SELECT id, split, nullif(${joined}, split)

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { BookList } from './book-list';
 import { ReadingShortcuts } from './reading-shortcuts';
 import { TranslationButton } from './translation-button';
-import { TranslationPrompt } from './translation-prompt';
+import { TranslationPrompt } from '../../components/translation-prompt';
 import { BOOKS, filterBooksByName, getBook, type Testament } from '../../core/bible/books';
 import { toVerseRef } from '../../core/bible/verse-ref';
 import { useActiveTranslation } from '../../hooks/use-active-translation';

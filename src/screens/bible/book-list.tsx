@@ -1,7 +1,9 @@
+import { listReadChapterIds } from '../../core/reading/reading-progress';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { Book } from '../../core/bible/books';
+import { type Book, toChapterRef } from '../../core/bible/books';
 import { useFormatter } from '../../hooks/use-formatter';
 import { groupBy } from '../../lib/group-by';
 import { CardList } from '../../ui/card';
@@ -10,10 +12,14 @@ import { ListRow } from '../../ui/list-row';
 
 export function BookList({ books }: { books: readonly Book[] }): ReactNode {
   const { formatCount } = useFormatter();
+const readChapterIds = useDatabaseQuery(['readChapterIds'], listReadChapterIds) ?? [];
+const readIdsByBook = groupBy(readChapterIds, (chapterId) => toChapterRef(chapterId).book);
 
-  function describeBook(book: Book): string {
-    return formatCount(book.chapterCount, 'chapter');
-  }
+  function describeBook({ number, chapterCount }: Book): string {
+  const readCount = readIdsByBook.get(number)?.length ?? 0;
+  if (readCount === 0) return formatCount(chapterCount, 'chapter');
+  return readCount === chapterCount ? 'All read' : `${readCount} of ${chapterCount} read`;
+}
 
   return [...groupBy(books, ({ division }) => division)].map(([division, divisionBooks]) => (
     <Field key={division} label={division}>

@@ -1,9 +1,14 @@
+import { CompletionButton } from '../../components/completion-button';
+import { isChapterRead, setChapterRead } from '../../core/reading/reading-progress';
+import { useCurrentTime } from '../../hooks/use-current-time';
+import { useDatabaseMutation } from '../../hooks/use-database-mutation';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { type ChapterRef, getAdjacentChapter, getChapterLabel } from '../../core/bible/books';
+import { type ChapterRef, getAdjacentChapter, getChapterLabel, toChapterId } from '../../core/bible/books';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
@@ -14,12 +19,17 @@ interface ChapterFooterProps {
 }
 
 export function ChapterFooter({ chapter, onOpenChapter }: ChapterFooterProps): ReactNode {
-  const previousChapter = getAdjacentChapter(chapter, -1);
+  const { timeZone } = useCurrentTime();
+const chapterId = toChapterId(chapter);
+const isRead = useDatabaseQuery(['isChapterRead', chapterId, timeZone], (connection) => isChapterRead(connection, chapterId, timeZone));
+const { mutate: saveRead } = useDatabaseMutation(setChapterRead);
+const previousChapter = getAdjacentChapter(chapter, -1);
   const nextChapter = getAdjacentChapter(chapter, 1);
 
   return (
     <Column gap="md" style={styles.footer}>
-      <Row gap="sm" wrap>
+      <CompletionButton isDone={isRead ?? false} openLabel="Mark as read" doneLabel="Read" onChange={(isDone) => saveRead({ chapterId, isRead: isDone })} />
+<Row gap="sm" wrap>
         {previousChapter && (
           <Button
             size="small"

@@ -1,7 +1,11 @@
+import Check from 'lucide-react-native/icons/check';
+import { listReadChapterIds } from '../../core/reading/reading-progress';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { Icon } from '../../ui/icon';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ChapterRef, listChapters } from '../../core/bible/books';
+import { type ChapterRef, listChapters, toChapterId } from '../../core/bible/books';
 import { Card } from '../../ui/card';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
@@ -15,15 +19,15 @@ interface ChapterGridProps {
 }
 
 export function ChapterGrid({ book, currentChapter, onSelect }: ChapterGridProps): ReactNode {
-  const colors = useColors();
+  const colors = useColors(); const readChapterIds = new Set(useDatabaseQuery(['readChapterIds'], listReadChapterIds));
 
   return (
     <Row wrap style={styles.grid}>
-      {listChapters(book).map((ref) => {
+      {listChapters(book).map((ref) => { const isRead = readChapterIds.has(toChapterId(ref));
         return (
           <View key={ref.chapter} style={styles.cell}>
             <Card
-              aria-label={`Chapter ${ref.chapter}`}
+              aria-label={`Chapter ${ref.chapter}${isRead ? ', read' : ''}`} tone={isRead ? 'primaryContainer' : 'surface'}
               onPress={() => onSelect(ref)}
               style={[
                 styles.tile,
@@ -32,7 +36,7 @@ export function ChapterGrid({ book, currentChapter, onSelect }: ChapterGridProps
             >
               <Text weight="medium" isCompact>
                 {ref.chapter}
-              </Text>
+              </Text>{isRead && <View style={styles.readMark}><Icon icon={Check} color="primary" size={11} strokeWidth={3} /></View>}
             </Card>
           </View>
         );
@@ -43,6 +47,6 @@ export function ChapterGrid({ book, currentChapter, onSelect }: ChapterGridProps
 
 const styles = StyleSheet.create({
   grid: { margin: -spacing.xs },
-  cell: { width: '20%', padding: spacing.xs },
+  readMark: { position: 'absolute', top: 6, right: 6 }, cell: { width: '20%', padding: spacing.xs },
   tile: { height: 54, alignItems: 'center', justifyContent: 'center', padding: 0, borderRadius: radii.input },
 });

@@ -4,7 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ChapterFooter } from './chapter-footer';
 import { ReaderBar } from './reader-bar';
-import { TranslationPrompt } from './translation-prompt';
+import { TranslationPrompt } from '../../components/translation-prompt';
 import { BackBar } from '../../components/back-bar';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { ScriptureReader } from '../../components/reader/scripture-reader';

@@ -1,3 +1,6 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { ReadingPlanCard } from '../../components/reading-plan-card';
+import { listReadingPlans } from '../../core/reading/reading-plan-repository';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import type { ReactNode } from 'react';
@@ -11,7 +14,8 @@ import { CardList } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 
 export function ReadingShortcuts(): ReactNode {
-  const lastReadVerseId = usePreference('lastReadVerseId');
+  const plans = useDatabaseQuery(['readingPlans'], listReadingPlans);
+const lastReadVerseId = usePreference('lastReadVerseId');
   const lastReadVerse = useDatabaseQuery(
     ['lastReadVerse', lastReadVerseId],
     async (connection) => (lastReadVerseId === null ? null : getVerse(connection, lastReadVerseId)),
@@ -19,7 +23,7 @@ export function ReadingShortcuts(): ReactNode {
   );
 
   return (
-    <CardList>
+    <>{plans?.map((plan) => plan.nextDay && <ReadingPlanCard key={plan.id} plan={plan} />)}<CardList>
       {lastReadVerse && (
         <ListRow
           icon={BookOpen}
@@ -28,6 +32,6 @@ export function ReadingShortcuts(): ReactNode {
           onPress={() => router.push(getVersePath(lastReadVerse.verseId, 'bible'))}
         />
       )}
-    </CardList>
+    <ListRow icon={CalendarCheck} title="Reading plans" onPress={() => router.push('/reading-plans')} /></CardList></>
   );
 }

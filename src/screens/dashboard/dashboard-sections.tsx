@@ -1,3 +1,4 @@
+import { DevotionalFlowCard } from './devotional-flow-card';
 import { router } from 'expo-router';
 import Feather from 'lucide-react-native/icons/feather';
 
@@ -20,7 +21,8 @@ import type { ListSection } from '../../ui/sectioned-list';
 export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): ListSection[] {
   const { habits, deadlines, checklists, goals, pins, hasJournalEntry, hasPlanItems } = dashboard;
   return [
-    {
+    { key: 'devotionalFlow', hasSeparateCards: true, rows: [<DevotionalFlowCard key="card" flow={dashboard.devotionalFlow} />] },
+{
       key: 'habits',
       header: <SectionHeader title="Habits" detail={formatHabitCount(habits)} />,
       rows: habits.map((habit) => <TodayHabitRow key={habit.id} habit={habit} />),

@@ -1,3 +1,4 @@
+import { toLocalDate } from '../../lib/time-zone';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
@@ -18,7 +19,7 @@ import {
   setGoalArchived,
 } from '../../core/goals/goal-repository';
 import { getFormPath } from '../../core/links/routes';
-import { useToday } from '../../hooks/use-current-time';
+import { useCurrentTime, useToday } from '../../hooks/use-current-time';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useInstantFormatter } from '../../hooks/use-instant-formatter';
 import { usePagedQuery } from '../../hooks/use-paged-query';
@@ -97,12 +98,14 @@ const HistoryRow = memo(function HistoryRow({
 }: {
   entry: GoalProgress;
 }): ReactNode {
-  const { formatAmount } = useFormatter();
+  const { formatAmount, formatRelativeDate } = useFormatter();
+const { today, timeZone } = useCurrentTime();
+const date = toLocalDate(at, timeZone);
   const formatInstant = useInstantFormatter();
   const isIncrease = deltaThousandths > 0;
   return (
     <ListRow
-      title={formatInstant(at)}
+      title={date === today ? formatInstant(at) : formatRelativeDate(date, today)}
       trailing={
         <Text weight="semibold" color={isIncrease ? 'primary' : 'textSecondary'}>
           {(isIncrease ? '+' : '−') + formatAmount(Math.abs(deltaThousandths))}

@@ -35,7 +35,7 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
   const { playHaptic } = useServices();
   const formatter = useFormatter();
   const today = useToday();
-  const { width } = useWindowDimensions();
+  const diameter = Math.min(MAX_RING_DIAMETER, useWindowDimensions().width - WIDTH_BESIDE_RING);
   const { mutate: addProgress } = useDatabaseMutation(addGoalProgress, { onSuccess: playHaptic });
   const percent = calculateGoalPercent(goal);
   const isCompleted = percent === 100;
@@ -51,10 +51,10 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
         />
         <ProgressRing
           percent={percent}
-          diameter={Math.min(MAX_RING_DIAMETER, width - WIDTH_BESIDE_RING)}
+          diameter={diameter}
           strokeWidth={12}
         >
-          <Text variant="display" maxFontSizeMultiplier={1}>
+          <Text variant="display" maxFontSizeMultiplier={1} style={{ fontSize: diameter * 0.23, lineHeight: diameter * 0.27 }}>
             {percent}%
           </Text>
           <Text variant="caption" color="textSecondary" align="center" isCompact numberOfLines={2}>

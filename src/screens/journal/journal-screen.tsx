@@ -1,3 +1,7 @@
+import { View } from 'react-native';
+import { useRouteOption } from '../../hooks/use-route-option';
+import { SegmentedControl } from '../../ui/segmented-control';
+import { PrayerList } from './prayer-list';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
@@ -10,8 +14,13 @@ import { LockedState } from '../../components/journal-gate';
 import { useToday } from '../../hooks/use-current-time';
 import { useJournalLock } from '../../hooks/use-journal-lock';
 import { IconButton } from '../../ui/icon-button';
-import { Screen } from '../../ui/screen';
+import { Screen, screenStyles } from '../../ui/screen';
 import { TabHeader } from '../../ui/top-bar';
+
+const SEGMENTS = [
+{ value: 'entries', label: 'Entries' },
+{ value: 'prayers', label: 'Prayer list' },
+] as const;
 
 export function JournalScreen(): ReactNode {
   const { isLocked } = useJournalLock();
@@ -31,7 +40,7 @@ export function JournalScreen(): ReactNode {
 
 function UnlockedJournal(): ReactNode {
   const today = useToday();
-  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false); const [{ value: segment }, selectSegment] = useRouteOption('segment', SEGMENTS);
 
   return (
     <>
@@ -40,17 +49,18 @@ function UnlockedJournal(): ReactNode {
         actions={
           <>
             <IconButton icon={Search} label="Search" onPress={() => router.push('/search?scope=journal')} />
-            <IconButton icon={CalendarDays} label="Go to a date" onPress={() => setIsDateSheetOpen(true)} />
+            {segment === 'prayers' ? <IconButton icon={Plus} variant="primary" label="New request" onPress={() => router.navigate('/prayers/edit')} /> : <><IconButton icon={CalendarDays} label="Go to a date" onPress={() => setIsDateSheetOpen(true)} />
             <IconButton
               icon={Plus}
               variant="primary"
               label="Write today’s entry"
               onPress={() => router.push(`/journal/${today}`)}
-            />
+            /></>}
           </>
         }
       />
-      <EntryList />
+      <View style={screenStyles.toolbar}><SegmentedControl label="Journal" options={SEGMENTS} value={segment} onChange={selectSegment} /></View>
+{segment === 'entries' ? <EntryList /> : <PrayerList />}
       {isDateSheetOpen && <EntryDateSheet onClose={() => setIsDateSheetOpen(false)} />}
     </>
   );

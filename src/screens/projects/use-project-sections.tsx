@@ -1,3 +1,8 @@
+import { PrayerCard } from '../../components/prayer-card';
+import { listPrayerRequests } from '../../core/prayers/prayer-repository';
+import { useJournalLock } from '../../hooks/use-journal-lock';
+import { ListRow } from '../../ui/list-row';
+import Lock from 'lucide-react-native/icons/lock';
 import { ChecklistCard } from '../../components/checklist-card';
 import { DeadlineRow } from '../../components/deadline-row';
 import { GoalCard } from '../../components/goal-card';
@@ -17,7 +22,8 @@ export function useProjectSections(projectId: string): {
   loadMore: () => void;
 } {
   const today = useToday();
-  const filter = { projectId };
+  const { isLocked, unlock } = useJournalLock();
+const filter = { projectId };
   const { items: deadlines, loadMore } = usePagedQuery(['projectDeadlines', projectId], (connection, limit) =>
     listDeadlines(connection, limit, filter),
   );
@@ -26,7 +32,7 @@ export function useProjectSections(projectId: string): {
     async (connection) => ({
       goals: await listGoals(connection, filter),
       habits: await listHabitSummaries(connection, today, WEEK_STRIP_DAY_COUNT, filter),
-      checklists: await listChecklists(connection, filter),
+      checklists: await listChecklists(connection, filter), requests: await listPrayerRequests(connection, today, filter),
     }),
     { keepsPreviousData: true },
   );
@@ -48,7 +54,10 @@ export function useProjectSections(projectId: string): {
         hasSeparateCards: true,
         rows: items.checklists.map((checklist) => <ChecklistCard key={checklist.id} checklist={checklist} />),
       },
-      {
+      isLocked && items.requests.length > 0
+? { key: 'Prayer list', rows: [<ListRow key="locked" icon={Lock} title="Unlock to see the requests" onPress={() => unlock()} />] }
+: { key: 'Prayer list', hasSeparateCards: true, rows: items.requests.map((request) => <PrayerCard key={request.id} request={request} />) },
+{
         key: 'Deadlines',
         rows: deadlines.map((deadline) => <DeadlineRow key={deadline.id} deadline={deadline} />),
       },

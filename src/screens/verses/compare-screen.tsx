@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { VerseRoute } from './verse-route';
+import { VerseRoute } from '../../components/verse-route';
 import { DetailScreen } from '../../components/detail-screen';
 import { SourceLabel, VerseExcerpt } from '../../components/verse-excerpt';
 import { readBundledVerse } from '../../core/bible/verse-comparison';

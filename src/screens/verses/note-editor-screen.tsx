@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNoteEditor } from './use-note-editor';
-import { VerseRoute } from './verse-route';
+import { VerseRoute } from '../../components/verse-route';
 import { BackBar } from '../../components/back-bar';
 import { VerseExcerpt, VerseLabel } from '../../components/verse-excerpt';
 import type { Verse } from '../../core/bible/verse-repository';

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { ImportProgressCard } from '../../components/import-progress-card';
-import { useTranslationImport } from '../../hooks/use-translation-import';
-import { EmptyState } from '../../ui/empty-state';
-import { ScreenScrollView } from '../../ui/screen';
+import { ImportProgressCard } from './import-progress-card';
+import { useTranslationImport } from '../hooks/use-translation-import';
+import { EmptyState } from '../ui/empty-state';
+import { ScreenScrollView } from '../ui/screen';
 
 /** The body of a Bible screen while no translation is on this device. */
 export function TranslationPrompt(): ReactNode {

@@ -1,10 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, type ReactNode } from 'react';
 
-import { NotFoundScreen } from '../../components/not-found-screen';
-import { isExistingVerse, toVerseRef } from '../../core/bible/verse-ref';
-import { getVerse, type Verse } from '../../core/bible/verse-repository';
-import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { NotFoundScreen } from './not-found-screen';
+import { isExistingVerse, toVerseRef } from '../core/bible/verse-ref';
+import { getVerse, type Verse } from '../core/bible/verse-repository';
+import { useDatabaseQuery } from '../hooks/use-database-query';
 
 /** Renders `children` with the verse that the route's `verseId` names. */
 export function VerseRoute({ children }: { children: (verse: Verse) => ReactNode }): ReactNode {

@@ -1,0 +1,1 @@
+export { DevotionalFlowScreen as default } from '../../screens/devotional-flow/devotional-flow-screen';

@@ -1,0 +1,1 @@
+export { PrayerDetailScreen as default } from '../../../screens/prayers/prayer-detail-screen';

@@ -1,0 +1,1 @@
+export { AnswerFormScreen as default } from '../../../screens/prayers/answer-form-screen';

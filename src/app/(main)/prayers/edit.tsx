@@ -1,0 +1,1 @@
+export { PrayerFormScreen as default } from '../../../screens/prayers/prayer-form-screen';

@@ -1,0 +1,1 @@
+export { PlanReadingScreen as default } from '../../../../screens/reading-plans/plan-reading-screen';

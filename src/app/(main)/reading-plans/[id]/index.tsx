@@ -1,0 +1,1 @@
+export { ReadingPlanDetailScreen as default } from '../../../../screens/reading-plans/reading-plan-detail-screen';

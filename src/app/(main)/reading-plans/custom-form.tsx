@@ -1,0 +1,1 @@
+export { CustomPlanFormScreen as default } from '../../../screens/reading-plans/custom-plan-form-screen';

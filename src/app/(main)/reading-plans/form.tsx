@@ -1,0 +1,1 @@
+export { TemplatePlanFormScreen as default } from '../../../screens/reading-plans/template-plan-form-screen';

@@ -1,0 +1,1 @@
+export { ReadingPlansScreen as default } from '../../../screens/reading-plans/reading-plans-screen';

@@ -1,0 +1,1 @@
+export { PositionFormScreen as default } from '../../../screens/reading-plans/position-form-screen';

@@ -1,0 +1,1 @@
+export { CitingEntriesScreen as default } from '../../../../screens/journal/citing-entries-screen';
