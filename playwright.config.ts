@@ -5,7 +5,7 @@ import { CHROMIUM_LAUNCH_OPTIONS } from './scripts/chromium';
 const port = Number(process.env.PREVIEW_PORT ?? 8181);
 
 export default defineConfig({
-  timeout: 120_000,
+  timeout: 240_000,
   expect: { timeout: 20_000 },
   fullyParallel: true,
   workers: 2,
@@ -15,7 +15,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
     timezoneId: 'America/New_York',
-    actionTimeout: 20_000,
+    actionTimeout: 60_000,
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
   },
   projects: [

@@ -48,7 +48,9 @@ test('Continue reading returns to the scroll position after a reload', async ({ 
   await launchApp(page, '/bible/19/23', { sampleData: 'typical' });
   await page.getByText('He restores my soul').waitFor();
   await scrollDown(page, 300);
-  await expect.poll(() => page.evaluate(() => JSON.parse(localStorage.preferences).lastReadVerseId)).toBeGreaterThan(19_023_001);
+  await expect
+    .poll(() => page.evaluate(() => JSON.parse(localStorage.preferences).lastReadVerseId))
+    .toBeGreaterThan(19_023_001);
 
   await launchApp(page, '/bible');
 
@@ -70,5 +72,8 @@ test('pins reorder by drag', async ({ page }) => {
   await page.getByText('Verse of the day').waitFor();
   await scrollDown(page, 3000);
 
-  await expect(getControl(page, 'button', /(Psalm 23:1|1 John 4:19)$/)).toHaveText([/1 John 4:19/, /Psalm 23:1/]);
+  await expect(getControl(page, 'button', /(Psalm 23:1|1 John 4:19)$/)).toHaveText([
+    /1 John 4:19/,
+    /Psalm 23:1/,
+  ]);
 });

@@ -2,7 +2,9 @@ import { expect } from '@playwright/test';
 
 import { enterText, getControl, launchApp, pressButton, test } from './preview-page';
 
-test('the verse, two chapters, a written prayer and three habits take six taps with the launch', async ({ page }) => {
+test('the verse, two chapters, a written prayer and three habits take six taps with the launch', async ({
+  page,
+}) => {
   await launchApp(page);
   await pressButton(page, 'Continue');
   await pressButton(page, 'Choose a habit');

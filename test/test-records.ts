@@ -68,9 +68,21 @@ export function addJournalEntry(app, values = {}) {
 }
 
 export function addPrayerRequest(app, values = {}) {
-  return app.write(savePrayerRequest, { title: 'Dad’s scan', details: '', weekdays: ALL_WEEKDAYS, projectId: null, ...values });
+  return app.write(savePrayerRequest, {
+    title: 'Dad’s scan',
+    details: '',
+    weekdays: ALL_WEEKDAYS,
+    projectId: null,
+    ...values,
+  });
 }
 
 export function addReadingPlan(app, values = {}) {
-  return app.write(startReadingPlan, { templateId: null, title: 'My plan', days: [[43_003], [43_004]], startDay: 1, ...values });
+  return app.write(startReadingPlan, {
+    templateId: null,
+    title: 'My plan',
+    days: [[43_003], [43_004]],
+    startDay: 1,
+    ...values,
+  });
 }

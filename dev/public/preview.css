@@ -34,13 +34,28 @@ textarea {
 }
 
 /* Gives react-native-web's switch the shape of a phone's: its frame, its track and its thumb. */
-div:has(> input[role='switch']) { width: 50px !important; height: 30px !important; }
+div:has(> input[role='switch']) {
+  width: 50px !important;
+  height: 30px !important;
+}
 
-div:has(+ div + input[role='switch']) { height: 100%; border-radius: 15px !important; }
+div:has(+ div + input[role='switch']) {
+  height: 100%;
+  border-radius: 15px !important;
+}
 
-div:has(+ input[role='switch']) { top: 2px; width: 26px !important; height: 26px !important; margin-left: 2px !important; background-color: #fff !important; box-shadow: none; }
+div:has(+ input[role='switch']) {
+  top: 2px;
+  width: 26px !important;
+  height: 26px !important;
+  margin-left: 2px !important;
+  background-color: #fff !important;
+  box-shadow: none;
+}
 
-div:has(+ input[role='switch']:checked) { margin-left: -28px !important; }
+div:has(+ input[role='switch']:checked) {
+  margin-left: -28px !important;
+}
 
 .picker-input,
 .picker-input::-webkit-calendar-picker-indicator {

@@ -57,9 +57,11 @@ export async function insertHistorySample(sample: SampleContext, yearCount: numb
     insertVerseAnnotations,
     insertPlannerItems,
     insertAnsweredRequests,
-  ])
-    { await insert(history); }
-for (let year = yearCount; year >= 1; year--) await insertReadingPlan(sample, 'bible-in-a-year', 365, 300 - year * 365);
+  ]) {
+    await insert(history);
+  }
+  for (let year = yearCount; year >= 1; year--)
+    await insertReadingPlan(sample, 'bible-in-a-year', 365, 300 - year * 365);
 }
 
 async function insertEntries({

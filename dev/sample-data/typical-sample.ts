@@ -34,9 +34,11 @@ export async function insertTypicalSample(
     insertHabits,
     insertGoals,
     insertChecklists,
-    insertDeadlines, insertPrayerRequests]) {
+    insertDeadlines,
+    insertPrayerRequests,
+  ]) {
     await insert(sample);
   }
   await insertReadingPlan(sample, 'gospels', 31);
-return sample;
+  return sample;
 }

@@ -14,7 +14,10 @@ const VARIANTS = [
 export async function captureScreen(page: Page, name: string): Promise<void> {
   for (const variant of VARIANTS) {
     await applyVariant(page, variant);
-    await page.screenshot({ path: `screenshots/${variant.name}/${name}.png`, style: '.__expo_fast_refresh { display: none !important }' });
+    await page.screenshot({
+      path: `screenshots/${variant.name}/${name}.png`,
+      style: '.__expo_fast_refresh { display: none !important }',
+    });
   }
   await applyVariant(page, VARIANTS[0]);
 }

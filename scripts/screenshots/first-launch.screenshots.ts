@@ -24,10 +24,10 @@ test('empty states', async ({ page }) => {
   await captureScreen(page, 'dashboard-no-translation');
   await openTab(page, 'Journal');
   await captureScreen(page, 'journal-empty');
-await openTab(page, 'Prayer list');
-await captureScreen(page, 'prayers-empty');
-await getControl(page, 'radio', 'Answered').click();
-await captureScreen(page, 'prayers-answered-empty');
+  await openTab(page, 'Prayer list');
+  await captureScreen(page, 'prayers-empty');
+  await getControl(page, 'radio', 'Answered').click();
+  await captureScreen(page, 'prayers-answered-empty');
   await openTab(page, 'Plan');
   for (const segment of ['Goals', 'Habits', 'Checklists', 'Deadlines', 'Projects']) {
     await openTab(page, segment);

@@ -1,7 +1,8 @@
 import { enterText, getControl, launchApp, openTab, pressButton, test } from '../../e2e/preview-page';
 import { captureScreen } from './capture';
 
-const LONG_TITLE = 'Visit Great-aunt Wilhelmina at Llanfairpwllgwyngyllgogerychwyrndrobwll and read her the whole letter 🙏';
+const LONG_TITLE =
+  'Visit Great-aunt Wilhelmina at Llanfairpwllgwyngyllgogerychwyrndrobwll and read her the whole letter 🙏';
 const LONG_NAME = 'Neighbourhood hospitality and refugee welcome team, 2027';
 
 test('long texts', async ({ page }) => {

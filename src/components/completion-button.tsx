@@ -1,10 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
-
 import { useServices } from '../hooks/use-services';
 import { Button } from '../ui/button';
-
 
 interface CompletionButtonProps {
   isDone: boolean;
@@ -22,18 +20,16 @@ export function CompletionButton({
 }: CompletionButtonProps): ReactNode {
   const { playHaptic } = useServices();
   return (
-    
-      <Button
-        role="checkbox"
-        aria-checked={isDone}
-        variant={isDone ? 'tonal' : 'primary'}
-        icon={isDone ? Check : undefined}
-        label={isDone ? doneLabel : openLabel}
-        onPress={() => {
-          playHaptic();
-          onChange(!isDone);
-        }}
-      />
-    
+    <Button
+      role="checkbox"
+      aria-checked={isDone}
+      variant={isDone ? 'tonal' : 'primary'}
+      icon={isDone ? Check : undefined}
+      label={isDone ? doneLabel : openLabel}
+      onPress={() => {
+        playHaptic();
+        onChange(!isDone);
+      }}
+    />
   );
 }

@@ -20,10 +20,10 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> {
   saveLabel?: string;
   form: UseFormReturn<Input, unknown, Output>;
   save: (connection: Connection, values: Output, context: WriteContext) => Promise<Result>;
-/** Called after the form has closed. */
-onSaved?: (result: Result) => void;
-/** Puts the form under the journal lock. Its route must be pushed: the app switcher's blur can miss a modal. */
-isPrivate?: boolean;
+  /** Called after the form has closed. */
+  onSaved?: (result: Result) => void;
+  /** Puts the form under the journal lock. Its route must be pushed: the app switcher's blur can miss a modal. */
+  isPrivate?: boolean;
   children: ReactNode;
 }
 
@@ -32,7 +32,11 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   title,
   saveLabel = 'Save',
   form,
-  save, onSaved, isPrivate, children }: FormScreenProps<Input, Output, Result>): ReactNode {
+  save,
+  onSaved,
+  isPrivate,
+  children,
+}: FormScreenProps<Input, Output, Result>): ReactNode {
   const { isDirty } = useFormState({ control: form.control });
   const disableGuard = useDiscardGuard(isDirty, {
     title: 'Discard your changes?',
@@ -41,7 +45,10 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   // A ref, because a second tap can arrive before the next render.
   const isSavingRef = useRef(false);
   const { mutate } = useDatabaseMutation(save, {
-    onSuccess(result) { disableGuard(); goBack(); onSaved?.(result);
+    onSuccess(result) {
+      disableGuard();
+      goBack();
+      onSaved?.(result);
     },
   });
 
@@ -51,7 +58,8 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     mutate(values, { onError: () => (isSavingRef.current = false) });
   }
 
-  const content = ( <Screen omittedInset={Platform.OS === 'ios' && !isPrivate ? 'top' : undefined}>
+  const content = (
+    <Screen omittedInset={Platform.OS === 'ios' && !isPrivate ? 'top' : undefined}>
       <TopBar
         actions={<Button size="small" label={saveLabel} onPress={() => form.handleSubmit(saveOnce)()} />}
       >
@@ -66,7 +74,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       <ToastHost />
     </Screen>
   );
-return isPrivate ? <JournalGate>{content}</JournalGate> : content;
+  return isPrivate ? <JournalGate>{content}</JournalGate> : content;
 }
 
 const styles = StyleSheet.create({

@@ -4,12 +4,26 @@ import { createTestApp } from '../../test/create-test-app';
 import { enterText, pressButton, renderApp, setAppState } from '../../test/render-app';
 import { addJournalEntry, addPrayerRequest, addProject } from '../../test/test-records';
 
-const PRIVATE_URLS = ['/journal', '/journal/2027-01-12', '/journal?segment=prayers', '/prayers/request', '/prayers/edit?id=request', '/projects/project', '/search?q=secret', '/verses/43003016/entries', '/devotional-flow'];
+const PRIVATE_URLS = [
+  '/journal',
+  '/journal/2027-01-12',
+  '/journal?segment=prayers',
+  '/prayers/request',
+  '/prayers/edit?id=request',
+  '/projects/project',
+  '/search?q=secret',
+  '/verses/43003016/entries',
+  '/devotional-flow',
+];
 
 async function renderLocked(url) {
   const app = await createTestApp({ now: '2027-01-12T09:00:00-05:00' });
   await addJournalEntry(app, { date: '2027-01-12', body: 'Secret confession about John 3:16' });
-  await addPrayerRequest(app, { id: 'request', title: 'Secret confession', projectId: await addProject(app, { id: 'project' }) });
+  await addPrayerRequest(app, {
+    id: 'request',
+    title: 'Secret confession',
+    projectId: await addProject(app, { id: 'project' }),
+  });
   await app.journalLock.setEnabled(true);
   await renderApp(app, url);
   return app;
@@ -17,7 +31,10 @@ async function renderLocked(url) {
 
 function countPrivateTexts() {
   const options = { includeHiddenElements: true };
-  return screen.queryAllByText(/confession/, options).length + screen.queryAllByDisplayValue(/confession/, options).length;
+  return (
+    screen.queryAllByText(/confession/, options).length +
+    screen.queryAllByDisplayValue(/confession/, options).length
+  );
 }
 
 test.each(['/', ...PRIVATE_URLS])('renders no private text at %s while locked', async (url) => {
@@ -35,7 +52,10 @@ test('shows the entry after unlocking', async () => {
   expect(countPrivateTexts()).toBe(1);
 });
 
-test.each([['background', 0], ['inactive', 2]])('after the app becomes %s, search shows %d private results', async (status, expected) => {
+test.each([
+  ['background', 0],
+  ['inactive', 2],
+])('after the app becomes %s, search shows %d private results', async (status, expected) => {
   const app = await renderLocked('/search?q=secret&scope=journal');
   await pressButton('Unlock to search it');
 
@@ -44,7 +64,10 @@ test.each([['background', 0], ['inactive', 2]])('after the app becomes %s, searc
   expect(countPrivateTexts()).toBe(expected);
 });
 
-test.each([['/journal/2027-01-11', 'Entry'], ['/prayers/edit', 'Title']])('keeps text typed at %s through locking and unlocking', async (url, label) => {
+test.each([
+  ['/journal/2027-01-11', 'Entry'],
+  ['/prayers/edit', 'Title'],
+])('keeps text typed at %s through locking and unlocking', async (url, label) => {
   const app = await renderLocked(url);
   await pressButton('Unlock');
   await enterText(label, 'Half written');

@@ -20,7 +20,11 @@ import { Checkbox } from './checkbox';
 import { ItemCaption } from './item-caption';
 
 export const PrayerCard = memo(function PrayerCard({ request }: { request: PrayerRequest }): ReactNode {
-  return request.answeredOn === null ? <OpenRequestCard request={request} /> : <AnsweredRequestCard request={request} answeredOn={request.answeredOn} />;
+  return request.answeredOn === null ? (
+    <OpenRequestCard request={request} />
+  ) : (
+    <AnsweredRequestCard request={request} answeredOn={request.answeredOn} />
+  );
 });
 
 function OpenRequestCard({ request }: { request: PrayerRequest }): ReactNode {
@@ -29,21 +33,43 @@ function OpenRequestCard({ request }: { request: PrayerRequest }): ReactNode {
   const { formatMonthDay } = useFormatter();
   const weekdaysLabel = useWeekdaysLabel(request.weekdays);
   const { mutate: savePrayed } = useDatabaseMutation(setRequestsPrayed);
-  const history = lastPrayedOn && lastPrayedOn !== today ? `last prayed ${formatMonthDay(lastPrayedOn, today)}` : `since ${formatMonthDay(createdOn, today)}`;
+  const history =
+    lastPrayedOn && lastPrayedOn !== today
+      ? `last prayed ${formatMonthDay(lastPrayedOn, today)}`
+      : `since ${formatMonthDay(createdOn, today)}`;
 
   return (
     <Card style={styles.openCard}>
       <Touchable onPress={() => router.push(getItemPath('prayers', id))} style={styles.body}>
-        <Text variant="heading" style={styles.title}>{title}</Text>
-        {details !== '' && <Text variant="excerpt" color="textSecondary" numberOfLines={4} style={styles.title}>{details}</Text>}
+        <Text variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        {details !== '' && (
+          <Text variant="excerpt" color="textSecondary" numberOfLines={4} style={styles.title}>
+            {details}
+          </Text>
+        )}
         <ItemCaption parts={[weekdaysLabel, history]} projectId={projectId} />
       </Touchable>
-      {isRequestDue(request, today) && <Checkbox label={`Prayed: ${title}`} isChecked={lastPrayedOn === today} onChange={(isPrayed) => savePrayed({ requestIds: [id], isPrayed })} style={styles.checkbox} />}
+      {isRequestDue(request, today) && (
+        <Checkbox
+          label={`Prayed: ${title}`}
+          isChecked={lastPrayedOn === today}
+          onChange={(isPrayed) => savePrayed({ requestIds: [id], isPrayed })}
+          style={styles.checkbox}
+        />
+      )}
     </Card>
   );
 }
 
-function AnsweredRequestCard({ request, answeredOn }: { request: PrayerRequest; answeredOn: LocalDate }): ReactNode {
+function AnsweredRequestCard({
+  request,
+  answeredOn,
+}: {
+  request: PrayerRequest;
+  answeredOn: LocalDate;
+}): ReactNode {
   const { id, title, answerNote, createdOn, projectId } = request;
   const today = useToday();
   const { formatMonthDay } = useFormatter();
@@ -51,7 +77,11 @@ function AnsweredRequestCard({ request, answeredOn }: { request: PrayerRequest; 
     <Card onPress={() => router.push(getItemPath('prayers', id))} style={styles.answeredCard}>
       <AnswerDate date={answeredOn} />
       <Text variant="heading">{title}</Text>
-      {answerNote !== '' && <Text variant="excerpt" numberOfLines={6} style={styles.answerNote}>{answerNote}</Text>}
+      {answerNote !== '' && (
+        <Text variant="excerpt" numberOfLines={6} style={styles.answerNote}>
+          {answerNote}
+        </Text>
+      )}
       <ItemCaption parts={[`First asked ${formatMonthDay(createdOn, today)}`]} projectId={projectId} />
     </Card>
   );
@@ -63,7 +93,9 @@ export function AnswerDate({ date }: { date: LocalDate }): ReactNode {
   return (
     <Row gap="sm">
       <Icon icon={Sparkles} color="accent" size={15} />
-      <Text variant="overline" color="accent" style={styles.answerDate}>Answered {formatMonthDay(date, today)}</Text>
+      <Text variant="overline" color="accent" style={styles.answerDate}>
+        Answered {formatMonthDay(date, today)}
+      </Text>
     </Row>
   );
 }

@@ -24,7 +24,9 @@ export function ReadingPlanCard({ plan, isOnDetailScreen }: ReadingPlanCardProps
   const position = nextDay ? `Day ${nextDay.day} of ${dayCount}` : 'Every day read';
   const texts = (
     <>
-      <Text variant="overline" color="textSecondary">{isOnDetailScreen ? position : `${title} · ${position}`}</Text>
+      <Text variant="overline" color="textSecondary">
+        {isOnDetailScreen ? position : `${title} · ${position}`}
+      </Text>
       <Text variant="title">{nextDay ? formatChapters(nextDay.chapterIds) : 'Finished'}</Text>
     </>
   );
@@ -32,8 +34,25 @@ export function ReadingPlanCard({ plan, isOnDetailScreen }: ReadingPlanCardProps
   return (
     <Card style={styles.card}>
       <Row gap="sm">
-        {isOnDetailScreen ? <Column style={styles.texts}>{texts}</Column> : <Touchable accessibilityHint="Opens the plan" onPress={() => router.push(getItemPath('reading-plans', id))} style={styles.texts}>{texts}</Touchable>}
-        {nextDay && <Button size="small" label="Read" aria-label={`Read ${formatChapters(nextDay.chapterIds)}`} onPress={() => router.push(getPlanDayPath(nextDay))} />}
+        {isOnDetailScreen ? (
+          <Column style={styles.texts}>{texts}</Column>
+        ) : (
+          <Touchable
+            accessibilityHint="Opens the plan"
+            onPress={() => router.push(getItemPath('reading-plans', id))}
+            style={styles.texts}
+          >
+            {texts}
+          </Touchable>
+        )}
+        {nextDay && (
+          <Button
+            size="small"
+            label="Read"
+            aria-label={`Read ${formatChapters(nextDay.chapterIds)}`}
+            onPress={() => router.push(getPlanDayPath(nextDay))}
+          />
+        )}
       </Row>
       <ProgressBar percent={(readDayCount * 100) / dayCount} label="Days read" />
     </Card>

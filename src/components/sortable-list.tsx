@@ -10,6 +10,8 @@ import { ScrollRefContext } from '../ui/scroll-ref';
 import { radii, sizes, spacing } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
 
+const DRAG_DELAY_MS = 200;
+
 const MOVE_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },
@@ -59,6 +61,7 @@ export function SortableList<Item extends { id: string }>({
       columns={1}
       rowGap={spacing.sm}
       customHandle
+      dragActivationDelay={DRAG_DELAY_MS}
       overDrag="vertical"
       activeItemScale={1.02}
       inactiveItemOpacity={1}
@@ -74,6 +77,9 @@ export function SortableList<Item extends { id: string }>({
               accessibilityActions={MOVE_ACTIONS}
               onAccessibilityAction={(event) => moveItem(item, index, event.nativeEvent.actionName)}
               onPress={() => askForDirection(item, index)}
+              // A long press replaces the press, so that the end of a drag does not open the dialog.
+              delayLongPress={DRAG_DELAY_MS}
+              onLongPress={() => {}}
               style={styles.handle}
             >
               <Icon icon={GripVertical} color="outline" />

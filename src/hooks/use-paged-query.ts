@@ -20,9 +20,14 @@ export function usePageLimit(queryKey: QueryKey): [limit: number, raiseLimit: ()
 }
 
 /** Reads the first `limit` items of a long list, and raises `limit` as the user scrolls. */
-export function usePagedQuery<Item>(queryKey: QueryKey, read: (connection: Connection, limit: number) => Promise<Item[]>): PagedItems<Item> {
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  read: (connection: Connection, limit: number) => Promise<Item[]>,
+): PagedItems<Item> {
   const [limit, raiseLimit] = usePageLimit(queryKey);
-  const items = useDatabaseQuery([...queryKey, limit], (connection) => read(connection, limit), { keepsPreviousData: true });
+  const items = useDatabaseQuery([...queryKey, limit], (connection) => read(connection, limit), {
+    keepsPreviousData: true,
+  });
   return {
     items,
     loadMore() {

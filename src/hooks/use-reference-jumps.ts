@@ -4,5 +4,9 @@ import { useDatabaseQuery } from './use-database-query';
 
 /** Returns the passages that `query` names as references. */
 export function useReferenceJumps(query: string): PassagePreview[] | undefined {
-  return useDatabaseQuery(['referenceJumps', query], (connection) => listPassagePreviews(connection, parseReferences(query)), { keepsPreviousData: true });
+  return useDatabaseQuery(
+    ['referenceJumps', query],
+    (connection) => listPassagePreviews(connection, parseReferences(query)),
+    { keepsPreviousData: true },
+  );
 }

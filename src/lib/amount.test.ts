@@ -34,13 +34,19 @@ test.each([
   expect(parseAmount(text, 'en-US')).toEqual({ error });
 });
 
-test.each(['en-US', 'de-DE', 'de-CH', 'fr-FR', 'es-ES', 'en-IN', 'ar-EG'])('reads back every amount formatted in %s', (languageTag) => {
-  const { formatAmount } = createFormatter({ languageTag, uses24HourClock: null });
+test.each(['en-US', 'de-DE', 'de-CH', 'fr-FR', 'es-ES', 'en-IN', 'ar-EG'])(
+  'reads back every amount formatted in %s',
+  (languageTag) => {
+    const { formatAmount } = createFormatter({ languageTag, uses24HourClock: null });
 
-  fc.assert(
-    fc.property(fc.oneof(fc.nat(2_000_000), fc.integer({ min: 0, max: MAX_THOUSANDTHS })), (thousandths) => {
-      expect(parseAmount(formatAmount(thousandths), languageTag)).toEqual({ thousandths });
-    }),
-    { seed: 1 },
-  );
-});
+    fc.assert(
+      fc.property(
+        fc.oneof(fc.nat(2_000_000), fc.integer({ min: 0, max: MAX_THOUSANDTHS })),
+        (thousandths) => {
+          expect(parseAmount(formatAmount(thousandths), languageTag)).toEqual({ thousandths });
+        },
+      ),
+      { seed: 1 },
+    );
+  },
+);

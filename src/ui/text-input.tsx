@@ -1,5 +1,9 @@
 import { type ReactNode, type Ref, use } from 'react';
-import { StyleSheet, TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+} from 'react-native';
 
 import { ColorSchemeContext, useColors } from './theme';
 import { type TextVariant, typography } from './tokens';
@@ -19,7 +23,10 @@ export function TextInput({ variant = 'body', style, ...props }: TextInputProps)
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={use(ColorSchemeContext)}
-      style={[styles.input, font, { color: colors.text },
+      style={[
+        styles.input,
+        font,
+        { color: colors.text },
         props.multiline && { lineHeight, textAlignVertical: 'top' },
         style,
       ]}

@@ -18,5 +18,9 @@ export function PlanDayReader({ planDays }: { planDays: PlanDay[] }): ReactNode 
   });
 
   if (!reading) return null;
-  return reading.translation ? <ScriptureReader translationId={reading.translation.id} chapters={reading.chapters} /> : <TranslationPrompt />;
+  return reading.translation ? (
+    <ScriptureReader translationId={reading.translation.id} chapters={reading.chapters} />
+  ) : (
+    <TranslationPrompt />
+  );
 }

@@ -24,8 +24,8 @@ export function ReaderItemView({ item }: { item: ReaderItem }): ReactNode {
   switch (item.type) {
     case 'chapterHeading':
       return <ChapterHeading chapter={item.chapter} />;
-    case 'block':
-      return <TextBlockView block={item.block} />;
+    case 'passage':
+      return buildTextBlocks(item.verses).map((block, index) => <TextBlockView key={index} block={block} />);
     case 'verse':
       return <VerseRow verse={item.verse} />;
     case 'colophon':

@@ -40,7 +40,8 @@ export function SegmentText({ segment, showsNumber, isPressable }: SegmentTextPr
       <InlineText
         style={[
           verse.text === null && [styles.italic, { color: colors.textSecondary }],
-          emphasizedVerseIds.includes(verse.verseId) && (highlight ? styles.underlined : { backgroundColor: colors.border }),
+          emphasizedVerseIds.includes(verse.verseId) &&
+            (highlight ? styles.underlined : { backgroundColor: colors.border }),
           highlight && { backgroundColor: colors[`${highlight}Highlight`] },
         ]}
       >

@@ -10,30 +10,39 @@ import { useExitListener } from '../../hooks/use-exit-listener';
 const READING_LINE_OFFSET = 64;
 const SCROLL_DEBOUNCE_MS = 250;
 
-interface ReaderScrollProps extends Pick<FlashListProps<ReaderItem>, 'onLoad' | 'onScroll' | 'style'> {
+interface ReaderScrollProps extends Pick<FlashListProps<ReaderItem>, 'onLoad' | 'onScroll'> {
   ref: RefObject<FlashListRef<ReaderItem> | null>;
 }
 
 /** Returns the list props that open the reader at `initialVerseId` and report the verse being read. */
-export function useReaderScroll(items: ReaderItem[], initialVerseId: VerseId | undefined, onReadVerse?: (verseId: VerseId) => void): ReaderScrollProps {
+export function useReaderScroll(
+  items: ReaderItem[],
+  initialVerseId: VerseId | undefined,
+  onReadVerse?: (verseId: VerseId) => void,
+): ReaderScrollProps {
   const ref = useRef<FlashListRef<ReaderItem>>(null);
   const [{ index, fraction }] = useState(() => findVersePosition(items, initialVerseId));
   // The first verse is shown with the chapter heading above it.
-  const [phase, setPhase] = useState<'hidden' | 'positioning' | 'reading'>(index + fraction > 1 ? 'hidden' : 'reading');
+  const isPositioningRef = useRef(index + fraction > 1);
 
   // `initialScrollIndex` of FlashList 2.0.2 can leave the rows after that index undrawn.
   async function scrollToInitialVerse(): Promise<void> {
-    if (phase === 'reading' || !ref.current) return;
+    if (!isPositioningRef.current || !ref.current) return;
     // `viewPosition` aligns the same fraction of the row and of the list; the offset cancels the list's part.
     const viewOffset = ref.current.getWindowSize().height * fraction - READING_LINE_OFFSET;
     await ref.current.scrollToIndex({ index, viewPosition: fraction, viewOffset, animated: false });
-    setPhase('reading');
+    isPositioningRef.current = false;
   }
 
   const reportVerse = useDebouncedCallback((scrollOffset: number) => {
     const verses = items.flatMap((item, itemIndex) => {
       const layout = ref.current?.getLayout(itemIndex);
-      return layout ? listVersePositions(item).map((position) => ({ ...position, y: layout.y + layout.height * position.fraction })) : [];
+      return layout
+        ? listVersePositions(item).map((position) => ({
+            ...position,
+            y: layout.y + layout.height * position.fraction,
+          }))
+        : [];
     });
     const currentVerse = verses.findLast(({ y }) => y <= scrollOffset + READING_LINE_OFFSET + 1) ?? verses[0];
     if (currentVerse) onReadVerse?.(currentVerse.verseId);
@@ -42,11 +51,10 @@ export function useReaderScroll(items: ReaderItem[], initialVerseId: VerseId | u
 
   return {
     ref,
-    style: { opacity: phase === 'hidden' ? 0 : 1 },
+
     onLoad: scrollToInitialVerse,
     onScroll({ nativeEvent }) {
-      if (phase === 'reading') reportVerse(nativeEvent.contentOffset.y);
-      else setPhase((currentPhase) => (currentPhase === 'hidden' ? 'positioning' : currentPhase));
+      if (!isPositioningRef.current) reportVerse(nativeEvent.contentOffset.y);
     },
   };
 }

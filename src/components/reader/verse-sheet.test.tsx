@@ -16,7 +16,9 @@ test('copies the verse with its displayed reference and translation', async () =
 
   await pressButton('Copy');
 
-  expect(app.copyText).toHaveBeenCalledWith('to the only wise God, through Jesus Christ, to whom be the glory forever! Amen.\nRomans 14:26 (WEB)');
+  expect(app.copyText).toHaveBeenCalledWith(
+    'to the only wise God, through Jesus Christ, to whom be the glory forever! Amen.\nRomans 14:26 (WEB)',
+  );
 });
 
 test('shows the footnotes of the verse', async () => {
@@ -33,7 +35,10 @@ test('highlights several selected verses', async () => {
 
   await pressControl('checkbox', 'Highlight in blue');
 
-  expect(await app.read(listHighlightedVerses, 10)).toMatchObject([{ verseId: 19_023_001, colour: 'blue' }, { verseId: 19_023_003, colour: 'blue' }]);
+  expect(await app.read(listHighlightedVerses, 10)).toMatchObject([
+    { verseId: 19_023_001, colour: 'blue' },
+    { verseId: 19_023_003, colour: 'blue' },
+  ]);
 });
 
 test('shares several selected verses in their order', async () => {
@@ -44,7 +49,9 @@ test('shares several selected verses in their order', async () => {
 
   await pressButton('Share');
 
-  expect(app.shareText).toHaveBeenCalledWith(expect.stringMatching(/^Yahweh is my shepherd.* still waters\.\nPsalm 23:1–2 \(WEB\)$/));
+  expect(app.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/^Yahweh is my shepherd.* still waters\.\nPsalm 23:1–2 \(WEB\)$/),
+  );
 });
 
 test('removes a highlight when its colour is pressed again', async () => {

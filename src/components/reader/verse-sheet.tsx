@@ -46,11 +46,16 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
   const { verseId, displayId, layout } = verse;
   const { isPinned, togglePin } = useVersePin(verseId);
   const { hasText, copyVerses, shareVerses } = useVerseSharing([verse]);
-const { formatCount } = useFormatter();
-const { isLocked, unlock } = useJournalLock();
-const entryCount = useDatabaseQuery(['citingEntryCount', displayId], (connection) => countCitingEntries(connection, displayId)) ?? 0;
-const { mutate: addToJournal } = useDatabaseMutation(appendToTodayEntry, { onSuccess: (date) => router.push(`/journal/${date}`) });
-const label = formatVerseLabel(displayId);
+  const { formatCount } = useFormatter();
+  const { isLocked, unlock } = useJournalLock();
+  const entryCount =
+    useDatabaseQuery(['citingEntryCount', displayId], (connection) =>
+      countCitingEntries(connection, displayId),
+    ) ?? 0;
+  const { mutate: addToJournal } = useDatabaseMutation(appendToTodayEntry, {
+    onSuccess: (date) => router.push(`/journal/${date}`),
+  });
+  const label = formatVerseLabel(displayId);
 
   function runAndClose(action: () => void): void {
     action();
@@ -80,14 +85,25 @@ const label = formatVerseLabel(displayId);
           <Text>Highlight</Text>
           <HighlightPicker verses={[verse]} annotations={annotations} onPick={onClose} />
         </Row>
-        <ListRow icon={Feather} title="Write in today’s journal" onPress={() => runAndClose(() => unlock(() => addToJournal(label)))} />
-<ListRow
+        <ListRow
+          icon={Feather}
+          title="Write in today’s journal"
+          onPress={() => runAndClose(() => unlock(() => addToJournal(label)))}
+        />
+        <ListRow
           icon={Columns2}
           title="Compare translations"
           onPress={() => openScreen(`/verses/${verseId}/compare`)}
         />
-        {entryCount > 0 && !isLocked && <ListRow icon={NotebookPen} title="In your journal" value={formatCount(entryCount, 'entry', 'entries')} onPress={() => openScreen(`/verses/${verseId}/entries`)} />}
-<ListRow icon={ListPlus} title="Select more verses" trailing={null} onPress={onSelectMore} />
+        {entryCount > 0 && !isLocked && (
+          <ListRow
+            icon={NotebookPen}
+            title="In your journal"
+            value={formatCount(entryCount, 'entry', 'entries')}
+            onPress={() => openScreen(`/verses/${verseId}/entries`)}
+          />
+        )}
+        <ListRow icon={ListPlus} title="Select more verses" trailing={null} onPress={onSelectMore} />
       </CardList>
       {layout.footnotes && (
         <Field label="Footnotes">

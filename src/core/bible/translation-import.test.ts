@@ -10,11 +10,19 @@ import { getActiveTranslation, listStoredTranslations } from './translation-repo
 import { getVerse } from './verse-repository';
 
 const listVerseRows = (connection) => connection.selectFrom('verseText').selectAll().execute();
-const listStagingTables = async (connection) => (await sql`SELECT name FROM sqlite_schema WHERE type = 'table' AND name LIKE '%staging%'`.execute(connection)).rows;
+const listStagingTables = async (connection) =>
+  (
+    await sql`SELECT name FROM sqlite_schema WHERE type = 'table' AND name LIKE '%staging%'`.execute(
+      connection,
+    )
+  ).rows;
 
 function importAndCancelAtBook(app, translationId, bookNumber) {
   const controller = new AbortController();
-  return importTranslation(app, translationId, { signal: controller.signal, onProgress: ({ number }) => number === bookNumber && controller.abort() });
+  return importTranslation(app, translationId, {
+    signal: controller.signal,
+    onProgress: ({ number }) => number === bookNumber && controller.abort(),
+  });
 }
 
 /** Starts an import that never continues past `bookNumber`, as when the process is killed. */
@@ -22,7 +30,10 @@ async function importUntilBook(app, translationId, bookNumber) {
   const archive = await app.bibleSource.open(translationId);
   await new Promise((resolve) => {
     const readBook = (book) => (book === bookNumber ? new Promise(() => resolve()) : archive.readBook(book));
-    void importTranslation({ ...app, bibleSource: { ...app.bibleSource, open: async () => ({ readBook }) } }, translationId);
+    void importTranslation(
+      { ...app, bibleSource: { ...app.bibleSource, open: async () => ({ readBook }) } },
+      translationId,
+    );
   });
 }
 
@@ -81,11 +92,18 @@ test.each([1, 43, 66])('keeps the old text after a cancellation at book %d', asy
 test('fails below the minimum verse count', async () => {
   const app = await createTestApp({ bibleSource: createFakeBibleSource({ minVerseCount: 31_000 }) });
 
-  await expect(importTranslation(app, 'kjv')).rejects.toThrow(/"kjv" has \d+ verses; expected at least 31000/);
+  await expect(importTranslation(app, 'kjv')).rejects.toThrow(
+    /"kjv" has \d+ verses; expected at least 31000/,
+  );
   expect(await app.read(listStoredTranslations)).toMatchObject([{ id: 'kjv', status: 'failed' }]);
 });
 
-test.each([/INSERT INTO verse_text_staging/, /INSERT INTO verse_search_staging/, /RENAME TO verse_search/, /update "settings"/])('keeps the old text when the statement %s fails', async (pattern) => {
+test.each([
+  /INSERT INTO verse_text_staging/,
+  /INSERT INTO verse_search_staging/,
+  /RENAME TO verse_search/,
+  /update "settings"/,
+])('keeps the old text when the statement %s fails', async (pattern) => {
   const app = await createTestApp({ translationId: 'web' });
   const expected = await app.read(listVerseRows);
   app.failStatements(pattern);
@@ -127,7 +145,10 @@ describe('after a killed process', () => {
 test('cancels a running import when another starts', async () => {
   const app = await createTestApp();
 
-  const outcomes = await Promise.all([app.translationImporter.startImport('kjv'), app.translationImporter.startImport('ylt')]);
+  const outcomes = await Promise.all([
+    app.translationImporter.startImport('kjv'),
+    app.translationImporter.startImport('ylt'),
+  ]);
 
   expect(outcomes).toEqual(['cancelled', 'ready']);
   expect((await app.read(getActiveTranslation)).id).toBe('ylt');

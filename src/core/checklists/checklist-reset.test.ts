@@ -34,7 +34,11 @@ describe.each([
   ['monthly', '2027-07-01', '2027-06-30'],
 ])('a %s checklist ticked in Tokyo on %s at 00:30', (recurrence, tokyoDate, previousDate) => {
   test('keeps its ticks when the same date begins again in Los Angeles', async () => {
-    const app = await createTestApp({ now: `${tokyoDate}T00:30:00+09:00`, timeZone: 'Asia/Tokyo', weekStart: SUNDAY });
+    const app = await createTestApp({
+      now: `${tokyoDate}T00:30:00+09:00`,
+      timeZone: 'Asia/Tokyo',
+      weekStart: SUNDAY,
+    });
     const id = await addChecklist(app, { recurrence, doneTexts: ['Pray'] });
 
     await resetAt(app, id, `${previousDate}T19:00:00-07:00`, 'America/Los_Angeles');
@@ -50,7 +54,10 @@ test('keeps ticks and moves the next reset when the week start changes', async (
   app.clock.setNow('2027-01-13T09:00:00-05:00');
   await app.write(changeWeekStart, MONDAY);
 
-  expect(await resetAt(app, id, '2027-01-17T09:00:00-05:00')).toMatchObject({ nextResetDate: '2027-01-18', items: [{ isDone: true }] });
+  expect(await resetAt(app, id, '2027-01-17T09:00:00-05:00')).toMatchObject({
+    nextResetDate: '2027-01-18',
+    items: [{ isDone: true }],
+  });
 });
 
 test('keeps ticks and moves the next reset when the recurrence changes', async () => {
@@ -60,7 +67,10 @@ test('keeps ticks and moves the next reset when the recurrence changes', async (
 
   await app.write(saveChecklist, { id, title, items, projectId: null, recurrence: 'daily' });
 
-  expect(await resetAt(app, id, '2027-01-12T10:00:00-05:00')).toMatchObject({ nextResetDate: '2027-01-13', items: [{ isDone: true }] });
+  expect(await resetAt(app, id, '2027-01-12T10:00:00-05:00')).toMatchObject({
+    nextResetDate: '2027-01-13',
+    items: [{ isDone: true }],
+  });
 });
 
 test('resets on the next day after the clock was set to 2030 and back', async () => {
@@ -75,32 +85,53 @@ test('resets on the next day after the clock was set to 2030 and back', async ()
 
 function getNaivePeriod(instant, recurrence, weekStart, timeZone) {
   const date = new Date(new Date(instant).toLocaleDateString('sv-SE', { timeZone }));
-  const isPeriodStart = { daily: () => true, weekly: () => date.getUTCDay() === weekStart, monthly: () => date.getUTCDate() === 1 }[recurrence];
+  const isPeriodStart = {
+    daily: () => true,
+    weekly: () => date.getUTCDay() === weekStart,
+    monthly: () => date.getUTCDate() === 1,
+  }[recurrence];
   while (!isPeriodStart()) date.setUTCDate(date.getUTCDate() - 1);
   return date.toISOString();
 }
 
-const TIME_ZONES = ['America/Los_Angeles', 'America/Santiago', 'Europe/London', 'Asia/Tokyo', 'Pacific/Kiritimati', 'Pacific/Pago_Pago'];
+const TIME_ZONES = [
+  'America/Los_Angeles',
+  'America/Santiago',
+  'Europe/London',
+  'Asia/Tokyo',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+];
 
-test.each(['daily', 'weekly', 'monthly'])('resets a %s checklist exactly when a later period begins, across time zones', async (recurrence) => {
-  const visit = fc.record({ elapsedHours: fc.oneof(fc.nat(30), fc.nat(500)), timeZone: fc.constantFrom(...TIME_ZONES) });
+test.each(['daily', 'weekly', 'monthly'])(
+  'resets a %s checklist exactly when a later period begins, across time zones',
+  async (recurrence) => {
+    const visit = fc.record({
+      elapsedHours: fc.oneof(fc.nat(30), fc.nat(500)),
+      timeZone: fc.constantFrom(...TIME_ZONES),
+    });
 
-  await fc.assert(
-    fc.asyncProperty(fc.nat(6), fc.array(visit, { minLength: 10, maxLength: 25 }), async (weekStart, visits) => {
-      const app = await createTestApp({ now: '2027-02-26T12:00:00Z', timeZone: 'UTC', weekStart });
-      const id = await addChecklist(app, { recurrence, doneTexts: ['Pray'] });
-      let latestPeriod = getNaivePeriod(app.clock.getNow(), recurrence, weekStart, 'UTC');
+    await fc.assert(
+      fc.asyncProperty(
+        fc.nat(6),
+        fc.array(visit, { minLength: 10, maxLength: 25 }),
+        async (weekStart, visits) => {
+          const app = await createTestApp({ now: '2027-02-26T12:00:00Z', timeZone: 'UTC', weekStart });
+          const id = await addChecklist(app, { recurrence, doneTexts: ['Pray'] });
+          let latestPeriod = getNaivePeriod(app.clock.getNow(), recurrence, weekStart, 'UTC');
 
-      for (const { elapsedHours, timeZone } of visits) {
-        const now = app.clock.getNow() + elapsedHours * 3_600_000;
-        const period = getNaivePeriod(now, recurrence, weekStart, timeZone);
-        const { items } = await resetAt(app, id, new Date(now).toISOString(), timeZone);
+          for (const { elapsedHours, timeZone } of visits) {
+            const now = app.clock.getNow() + elapsedHours * 3_600_000;
+            const period = getNaivePeriod(now, recurrence, weekStart, timeZone);
+            const { items } = await resetAt(app, id, new Date(now).toISOString(), timeZone);
 
-        expect(items[0].isDone).toBe(period <= latestPeriod);
-        if (period > latestPeriod) latestPeriod = period;
-        await app.write(setChecklistItemDone, { id: items[0].id, isDone: true });
-      }
-    }),
-    { seed: 2027, numRuns: 30 },
-  );
-});
+            expect(items[0].isDone).toBe(period <= latestPeriod);
+            if (period > latestPeriod) latestPeriod = period;
+            await app.write(setChecklistItemDone, { id: items[0].id, isDone: true });
+          }
+        },
+      ),
+      { seed: 2027, numRuns: 30 },
+    );
+  },
+);

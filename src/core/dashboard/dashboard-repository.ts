@@ -12,7 +12,8 @@ import { listPinnedVerses, type PinnedVerse } from '../verses/pin-repository';
 const UPCOMING_DAY_COUNT = 7;
 
 export interface Dashboard {
-  dailyVerse: Verse; devotionalFlow: DevotionalFlow;
+  dailyVerse: Verse;
+  devotionalFlow: DevotionalFlow;
   habits: TodayHabit[];
   deadlines: Deadline[];
   checklists: Checklist[];
@@ -39,7 +40,9 @@ export async function getDashboard(
     .executeTakeFirstOrThrow();
 
   const devotionalFlow = await getDevotionalFlow(connection, today);
-return { dailyVerse: devotionalFlow.verse, devotionalFlow,
+  return {
+    dailyVerse: devotionalFlow.verse,
+    devotionalFlow,
     habits: await listTodayHabits(connection, today),
     deadlines: await listOpenDeadlinesBefore(connection, addDays(today, UPCOMING_DAY_COUNT + 1), timeZone),
     checklists: await listTodayChecklists(connection),

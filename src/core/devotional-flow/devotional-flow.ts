@@ -22,9 +22,15 @@ export async function getDevotionalFlow(connection: Connection, date: LocalDate)
   const verse = await getVerse(connection, getDailyVerseId(date));
   const hasTranslation = verse.text !== null;
   const plans = hasTranslation ? await listReadingPlans(connection) : [];
-  const planDays = plans.flatMap(({ nextDay, lastReadOn }) => (nextDay && lastReadOn !== date ? [nextDay] : []));
+  const planDays = plans.flatMap(({ nextDay, lastReadOn }) =>
+    nextDay && lastReadOn !== date ? [nextDay] : [],
+  );
   const requestCount = (await listTodayRequests(connection, date)).length;
-  const completion = await connection.selectFrom('devotionalCompletion').select('date').where('date', '=', date).executeTakeFirst();
+  const completion = await connection
+    .selectFrom('devotionalCompletion')
+    .select('date')
+    .where('date', '=', date)
+    .executeTakeFirst();
 
   const steps: DevotionalStep[] = [];
   if (hasTranslation) steps.push('verse');
@@ -35,5 +41,9 @@ export async function getDevotionalFlow(connection: Connection, date: LocalDate)
 }
 
 export async function completeDevotionalFlow(connection: Connection, date: LocalDate): Promise<void> {
-  await connection.insertInto('devotionalCompletion').values({ date }).onConflict((conflict) => conflict.doNothing()).execute();
+  await connection
+    .insertInto('devotionalCompletion')
+    .values({ date })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

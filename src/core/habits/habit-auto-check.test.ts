@@ -47,17 +47,28 @@ test('does not restore a check that the user removed', async () => {
   expect(await app.read(listChecks)).toEqual([]);
 });
 
-test.each([[1, 0], [2, 1]])('after %d of two due requests, the prayer habit has %d check', async (prayedCount, expected) => {
+test.each([
+  [1, 0],
+  [2, 1],
+])('after %d of two due requests, the prayer habit has %d check', async (prayedCount, expected) => {
   const app = await createTestApp();
   await addHabit(app, { autoCheckTrigger: 'prayer' });
-  const requestIds = [await addPrayerRequest(app), await addPrayerRequest(app), await addPrayerRequest(app, { weekdays: [FRIDAY] })];
+  const requestIds = [
+    await addPrayerRequest(app),
+    await addPrayerRequest(app),
+    await addPrayerRequest(app, { weekdays: [FRIDAY] }),
+  ];
 
   await app.write(setRequestsPrayed, { requestIds: requestIds.slice(0, prayedCount), isPrayed: true });
 
   expect(await app.read(listChecks)).toHaveLength(expected);
 });
 
-test.each([[[1_001], 0], [[1_001, 1_002], 1], [[43_003], 1]])('with Genesis 1–2 as today’s reading, reading %j gives %d check', async (chapterIds, expected) => {
+test.each([
+  [[1_001], 0],
+  [[1_001, 1_002], 1],
+  [[43_003], 1],
+])('with Genesis 1–2 as today’s reading, reading %j gives %d check', async (chapterIds, expected) => {
   const app = await createTestApp();
   await addHabit(app, { autoCheckTrigger: 'reading' });
   await addReadingPlan(app, { days: [[1_001, 1_002]] });

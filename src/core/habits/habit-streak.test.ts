@@ -3,7 +3,15 @@ import fc from 'fast-check';
 import { createTestApp } from '../../../test/create-test-app';
 import { addHabit } from '../../../test/test-records';
 import { insertRows } from '../../db/insert-rows';
-import { addDays, ALL_WEEKDAYS, FRIDAY, getWeekday, listDates, MONDAY, WEDNESDAY } from '../../lib/local-date';
+import {
+  addDays,
+  ALL_WEEKDAYS,
+  FRIDAY,
+  getWeekday,
+  listDates,
+  MONDAY,
+  WEDNESDAY,
+} from '../../lib/local-date';
 import { toWeekdayMask } from '../../lib/weekday-mask';
 import { getCurrentTime } from '../time/current-time';
 import { setHabitCheck } from './habit-check-repository';
@@ -11,7 +19,11 @@ import { addHabitSkips } from './habit-skip-repository';
 import { listHabitSummaries, listTodayHabits } from './habit-summaries';
 
 async function getStreaks(app) {
-  const [{ currentStreak, bestStreak }] = await app.read(listHabitSummaries, getCurrentTime(app.clock).today, 7);
+  const [{ currentStreak, bestStreak }] = await app.read(
+    listHabitSummaries,
+    getCurrentTime(app.clock).today,
+    7,
+  );
   return { current: currentStreak, best: bestStreak };
 }
 
@@ -105,12 +117,18 @@ test('accepts a check seven days back, before the habit was created', async () =
 test.each(['2027-01-04', '2027-01-13'])('rejects a check of %s on 12 January', async (date) => {
   const app = await createTestApp({ now: '2027-01-12T09:00:00-05:00' });
 
-  await expect(app.write(setHabitCheck, { habitId: await addHabit(app), date, isChecked: true })).rejects.toThrow(RangeError);
+  await expect(
+    app.write(setHabitCheck, { habitId: await addHabit(app), date, isChecked: true }),
+  ).rejects.toThrow(RangeError);
 });
 
 function calculateNaiveStreaks({ schedules, checkDates, skipDates }, today) {
   const runs = [0];
-  for (const cursor = new Date('2026-01-01'); cursor <= new Date(today); cursor.setUTCDate(cursor.getUTCDate() + 1)) {
+  for (
+    const cursor = new Date('2026-01-01');
+    cursor <= new Date(today);
+    cursor.setUTCDate(cursor.getUTCDate() + 1)
+  ) {
     const date = cursor.toISOString().slice(0, 10);
     const schedule = schedules.filter(({ effectiveFrom }) => effectiveFrom <= date).at(-1) ?? schedules[0];
     if (!schedule.weekdays.includes(cursor.getUTCDay())) continue;
@@ -120,37 +138,66 @@ function calculateNaiveStreaks({ schedules, checkDates, skipDates }, today) {
   return { current: runs.at(-1), best: Math.max(...runs) };
 }
 
-test.each(['America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'Pacific/Kiritimati'])('agrees with a day-by-day calculation in %s', async (timeZone) => {
-  const dayOffsets = (maxLength) => fc.uniqueArray(fc.integer({ min: -150, max: 1 }), { minLength: 1, maxLength });
-  const scenarios = fc.record({
-    now: fc.date({ min: new Date('2027-01-01'), max: new Date('2028-01-01'), noInvalidDate: true }),
-    scheduleOffsets: dayOffsets(3),
-    weekdaySets: fc.array(fc.subarray(ALL_WEEKDAYS, { minLength: 1 }), { minLength: 3, maxLength: 3 }),
-    missedOffsets: dayOffsets(6),
-    skipOffsets: dayOffsets(10),
-  });
+test.each(['America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'Pacific/Kiritimati'])(
+  'agrees with a day-by-day calculation in %s',
+  async (timeZone) => {
+    const dayOffsets = (maxLength) =>
+      fc.uniqueArray(fc.integer({ min: -150, max: 1 }), { minLength: 1, maxLength });
+    const scenarios = fc.record({
+      now: fc.date({ min: new Date('2027-01-01'), max: new Date('2028-01-01'), noInvalidDate: true }),
+      scheduleOffsets: dayOffsets(3),
+      weekdaySets: fc.array(fc.subarray(ALL_WEEKDAYS, { minLength: 1 }), { minLength: 3, maxLength: 3 }),
+      missedOffsets: dayOffsets(6),
+      skipOffsets: dayOffsets(10),
+    });
 
-  await fc.assert(
-    fc.asyncProperty(scenarios, async ({ now, scheduleOffsets, weekdaySets, missedOffsets, skipOffsets }) => {
-      const today = now.toLocaleDateString('sv-SE', { timeZone });
-      const toDates = (offsets) => offsets.map((offset) => addDays(today, offset)).sort();
-      const schedules = toDates(scheduleOffsets).map((effectiveFrom, index) => ({ effectiveFrom, weekdays: weekdaySets[index] }));
-      const skipDates = toDates(skipOffsets);
-      const uncheckedDates = toDates([...missedOffsets, ...skipOffsets]);
-      const checkDates = listDates(addDays(today, -150), 152).filter((date) => !uncheckedDates.includes(date));
-      const app = await createTestApp({ now: now.toISOString(), timeZone });
-      const habitId = await addHabit(app);
-      await app.write(async (connection) => {
-        await connection.deleteFrom('habitSchedule').execute();
-        await insertRows(connection, 'habitSchedule', schedules.map(({ effectiveFrom, weekdays }) => ({ habitId, effectiveFrom, weekdayMask: toWeekdayMask(weekdays) })));
-        await insertRows(connection, 'habitCheck', checkDates.map((date) => ({ habitId, date })));
-        await insertRows(connection, 'habitSkip', skipDates.map((date) => ({ habitId, date })));
-      });
+    await fc.assert(
+      fc.asyncProperty(
+        scenarios,
+        async ({ now, scheduleOffsets, weekdaySets, missedOffsets, skipOffsets }) => {
+          const today = now.toLocaleDateString('sv-SE', { timeZone });
+          const toDates = (offsets) => offsets.map((offset) => addDays(today, offset)).sort();
+          const schedules = toDates(scheduleOffsets).map((effectiveFrom, index) => ({
+            effectiveFrom,
+            weekdays: weekdaySets[index],
+          }));
+          const skipDates = toDates(skipOffsets);
+          const uncheckedDates = toDates([...missedOffsets, ...skipOffsets]);
+          const checkDates = listDates(addDays(today, -150), 152).filter(
+            (date) => !uncheckedDates.includes(date),
+          );
+          const app = await createTestApp({ now: now.toISOString(), timeZone });
+          const habitId = await addHabit(app);
+          await app.write(async (connection) => {
+            await connection.deleteFrom('habitSchedule').execute();
+            await insertRows(
+              connection,
+              'habitSchedule',
+              schedules.map(({ effectiveFrom, weekdays }) => ({
+                habitId,
+                effectiveFrom,
+                weekdayMask: toWeekdayMask(weekdays),
+              })),
+            );
+            await insertRows(
+              connection,
+              'habitCheck',
+              checkDates.map((date) => ({ habitId, date })),
+            );
+            await insertRows(
+              connection,
+              'habitSkip',
+              skipDates.map((date) => ({ habitId, date })),
+            );
+          });
 
-      const expected = calculateNaiveStreaks({ schedules, checkDates, skipDates }, today);
-      expect(await getStreaks(app)).toEqual(expected);
-      for (const { currentStreak } of await app.read(listTodayHabits, today)) expect(currentStreak).toBe(expected.current);
-    }),
-    { seed: 2027, numRuns: 40 },
-  );
-});
+          const expected = calculateNaiveStreaks({ schedules, checkDates, skipDates }, today);
+          expect(await getStreaks(app)).toEqual(expected);
+          for (const { currentStreak } of await app.read(listTodayHabits, today))
+            expect(currentStreak).toBe(expected.current);
+        },
+      ),
+      { seed: 2027, numRuns: 40 },
+    );
+  },
+);

@@ -29,7 +29,10 @@ export interface NewReadingPlan {
   startDay: number;
 }
 
-export async function listReadingPlans(connection: Connection, filter: { id?: string } = {}): Promise<ReadingPlan[]> {
+export async function listReadingPlans(
+  connection: Connection,
+  filter: { id?: string } = {},
+): Promise<ReadingPlan[]> {
   const rows = await connection
     .selectFrom('readingPlan')
     .innerJoin('readingPlanDay', 'planId', 'id')
@@ -47,7 +50,10 @@ export async function listReadingPlans(connection: Connection, filter: { id?: st
 
   const plans: ReadingPlan[] = [];
   for (const { firstUnreadDay, ...plan } of rows) {
-    plans.push({ ...plan, nextDay: firstUnreadDay === null ? null : await findPlanDay(connection, plan.id, firstUnreadDay) });
+    plans.push({
+      ...plan,
+      nextDay: firstUnreadDay === null ? null : await findPlanDay(connection, plan.id, firstUnreadDay),
+    });
   }
   return plans;
 }
@@ -56,37 +62,79 @@ export async function findReadingPlan(connection: Connection, id: string): Promi
   return (await listReadingPlans(connection, { id }))[0] ?? null;
 }
 
-export async function listPlanDays(connection: Connection, filter: { planId?: string; day?: number; readOn?: LocalDate }): Promise<PlanDay[]> {
-  const rows = await connection.selectFrom('readingPlanDay').selectAll().where(({ and }) => and(filter)).orderBy('day').execute();
+export async function listPlanDays(
+  connection: Connection,
+  filter: { planId?: string; day?: number; readOn?: LocalDate },
+): Promise<PlanDay[]> {
+  const rows = await connection
+    .selectFrom('readingPlanDay')
+    .selectAll()
+    .where(({ and }) => and(filter))
+    .orderBy('day')
+    .execute();
   return rows.map((row) => ({ ...row, chapterIds: JSON.parse(row.chapterIds) }));
 }
 
-export async function findPlanDay(connection: Connection, planId: string, day: number): Promise<PlanDay | null> {
+export async function findPlanDay(
+  connection: Connection,
+  planId: string,
+  day: number,
+): Promise<PlanDay | null> {
   return (await listPlanDays(connection, { planId, day }))[0] ?? null;
 }
 
-export function toNewPlan({ id, title, dayCount, listChapterIds }: ReadingPlanTemplate, startDay: number): NewReadingPlan {
+export function toNewPlan(
+  { id, title, dayCount, listChapterIds }: ReadingPlanTemplate,
+  startDay: number,
+): NewReadingPlan {
   return { templateId: id, title, days: divideIntoDays(listChapterIds(), dayCount), startDay };
 }
 
 /** Stores every day, so that a later change to the templates cannot shift a running plan. */
-export async function startReadingPlan(connection: Connection, { days, startDay, ...plan }: NewReadingPlan, context: WriteContext): Promise<string> {
+export async function startReadingPlan(
+  connection: Connection,
+  { days, startDay, ...plan }: NewReadingPlan,
+  context: WriteContext,
+): Promise<string> {
   const planId = context.createId();
-  await connection.insertInto('readingPlan').values({ ...plan, id: planId, createdAt: context.now }).execute();
-  await insertRows(connection, 'readingPlanDay', days.map((chapterIds, index) => ({ planId, day: index + 1, chapterIds: JSON.stringify(chapterIds) })));
+  await connection
+    .insertInto('readingPlan')
+    .values({ ...plan, id: planId, createdAt: context.now })
+    .execute();
+  await insertRows(
+    connection,
+    'readingPlanDay',
+    days.map((chapterIds, index) => ({ planId, day: index + 1, chapterIds: JSON.stringify(chapterIds) })),
+  );
   await setPlanPosition(connection, { planId, day: startDay }, context);
   return planId;
 }
 
 /** Makes `day` the next reading. The days before it count as read yesterday, so today's is still to come. */
-export async function setPlanPosition(connection: Connection, { planId, day }: Pick<PlanDay, 'planId' | 'day'>, { today }: WriteContext): Promise<void> {
+export async function setPlanPosition(
+  connection: Connection,
+  { planId, day }: Pick<PlanDay, 'planId' | 'day'>,
+  { today }: WriteContext,
+): Promise<void> {
   const update = connection.updateTable('readingPlanDay').where('planId', '=', planId);
-  await update.set({ readOn: addDays(today, -1) }).where('day', '<', day).where('readOn', 'is', null).execute();
+  await update
+    .set({ readOn: addDays(today, -1) })
+    .where('day', '<', day)
+    .where('readOn', 'is', null)
+    .execute();
   await update.set({ readOn: null }).where('day', '>=', day).execute();
 }
 
-export async function restartReadingPlan(connection: Connection, planId: string, context: WriteContext): Promise<void> {
-  await connection.updateTable('readingPlan').set({ createdAt: context.now }).where('id', '=', planId).execute();
+export async function restartReadingPlan(
+  connection: Connection,
+  planId: string,
+  context: WriteContext,
+): Promise<void> {
+  await connection
+    .updateTable('readingPlan')
+    .set({ createdAt: context.now })
+    .where('id', '=', planId)
+    .execute();
   await setPlanPosition(connection, { planId, day: 1 }, context);
 }
 

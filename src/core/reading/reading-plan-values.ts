@@ -13,7 +13,11 @@ export interface CustomPlanFormValues {
 }
 
 /** Converts typed text to an integer from 1 to `maxValue`. */
-function createCountSchema({ languageTag }: Formatter, maxValue: number, message: string): z.ZodType<number, string> {
+function createCountSchema(
+  { languageTag }: Formatter,
+  maxValue: number,
+  message: string,
+): z.ZodType<number, string> {
   return z
     .string()
     .transform((text) => {
@@ -23,11 +27,16 @@ function createCountSchema({ languageTag }: Formatter, maxValue: number, message
     .refine((count) => Number.isInteger(count) && count >= 1 && count <= maxValue, message);
 }
 
-export function createPlanDaySchema(formatter: Formatter, dayCount: number): z.ZodType<{ day: number }, { day: string }> {
+export function createPlanDaySchema(
+  formatter: Formatter,
+  dayCount: number,
+): z.ZodType<{ day: number }, { day: string }> {
   return z.object({ day: createCountSchema(formatter, dayCount, `Enter a day from 1 to ${dayCount}.`) });
 }
 
-export function createCustomPlanSchema(formatter: Formatter): z.ZodType<NewReadingPlan, CustomPlanFormValues> {
+export function createCustomPlanSchema(
+  formatter: Formatter,
+): z.ZodType<NewReadingPlan, CustomPlanFormValues> {
   return z
     .object({
       title: z.string().trim().max(120, 'Use at most 120 characters.'),
@@ -36,11 +45,21 @@ export function createCustomPlanSchema(formatter: Formatter): z.ZodType<NewReadi
     })
     .transform(({ title, books, dayCount }, context) => {
       const chapterIds = listChapterIds(books);
-      if (dayCount <= chapterIds.length) return { templateId: null, title: title || formatBookNames(books), days: divideIntoDays(chapterIds, dayCount), startDay: 1 };
+      if (dayCount <= chapterIds.length)
+        return {
+          templateId: null,
+          title: title || formatBookNames(books),
+          days: divideIntoDays(chapterIds, dayCount),
+          startDay: 1,
+        };
 
       const chapterCount = formatter.formatCount(chapterIds.length, 'chapter');
       const maxDayCount = formatter.formatCount(chapterIds.length, 'day');
-      context.addIssue({ code: 'custom', path: ['dayCount'], message: `Your choice has only ${chapterCount}. Choose at most ${maxDayCount}, or add more books.` });
+      context.addIssue({
+        code: 'custom',
+        path: ['dayCount'],
+        message: `Your choice has only ${chapterCount}. Choose at most ${maxDayCount}, or add more books.`,
+      });
       return z.NEVER;
     });
 }

@@ -6,12 +6,21 @@ import { READING_PLAN_TEMPLATES } from './reading-plan-templates';
 import { divideIntoDays, formatChapters, listChapterIds } from './reading-schedule';
 
 const BOOK_NUMBERS = BOOKS.map(({ number }) => number);
-const getDays = (templateId) => toNewPlan(READING_PLAN_TEMPLATES.find(({ id }) => id === templateId), 1).days;
-const countDayWords = (chapterIds) => chapterIds.reduce((total, chapterId) => total + countWords(toChapterRef(chapterId)), 0);
+const getDays = (templateId) =>
+  toNewPlan(
+    READING_PLAN_TEMPLATES.find(({ id }) => id === templateId),
+    1,
+  ).days;
+const countDayWords = (chapterIds) =>
+  chapterIds.reduce((total, chapterId) => total + countWords(toChapterRef(chapterId)), 0);
 
 describe.each(['bible-in-a-year', 'both-testaments'])('the plan %s', (templateId) => {
   test('has each of the 1,189 chapters exactly once', () => {
-    expect(getDays(templateId).flat().sort((first, second) => first - second)).toEqual(listChapterIds(BOOK_NUMBERS));
+    expect(
+      getDays(templateId)
+        .flat()
+        .sort((first, second) => first - second),
+    ).toEqual(listChapterIds(BOOK_NUMBERS));
   });
 
   test('keeps every day within half of the average length', () => {
@@ -22,9 +31,12 @@ describe.each(['bible-in-a-year', 'both-testaments'])('the plan %s', (templateId
   });
 });
 
-test.each(READING_PLAN_TEMPLATES)('the plan $id has text on each of its $dayCount days', ({ id, dayCount }) => {
-  expect(getDays(id).filter((chapterIds) => countDayWords(chapterIds) > 0)).toHaveLength(dayCount);
-});
+test.each(READING_PLAN_TEMPLATES)(
+  'the plan $id has text on each of its $dayCount days',
+  ({ id, dayCount }) => {
+    expect(getDays(id).filter((chapterIds) => countDayWords(chapterIds) > 0)).toHaveLength(dayCount);
+  },
+);
 
 test('starts both Testaments on the first day of the combined plan', () => {
   expect(formatChapters(getDays('both-testaments')[0])).toMatch(/^Genesis 1.*, Matthew 1$/);

@@ -1,4 +1,12 @@
-import { type ChapterId, countWords, getBook, getChapterLabel, listChapters, toChapterId, toChapterRef } from '../bible/books';
+import {
+  type ChapterId,
+  countWords,
+  getBook,
+  getChapterLabel,
+  listChapters,
+  toChapterId,
+  toChapterRef,
+} from '../bible/books';
 
 /** Returns a function that gives the number of words before the chapter at an index of `chapterIds`. */
 function createWordOffsetLookup(chapterIds: readonly ChapterId[]): (index: number) => number {
@@ -14,14 +22,20 @@ export function listChapterIds(books: readonly number[]): ChapterId[] {
 /** Splits `chapterIds`, in order, into `dayCount` days of similar length. No day is empty. */
 export function divideIntoDays(chapterIds: readonly ChapterId[], dayCount: number): ChapterId[][] {
   const chapterCount = chapterIds.length;
-  if (dayCount < 1 || dayCount > chapterCount) throw new RangeError(`dayCount is ${dayCount}; expected 1 to ${chapterCount}`);
+  if (dayCount < 1 || dayCount > chapterCount)
+    throw new RangeError(`dayCount is ${dayCount}; expected 1 to ${chapterCount}`);
   const getWordOffset = createWordOffsetLookup(chapterIds);
 
   /** Returns the index at which the first of `partCount` equal parts of a range of chapters ends. */
   function findSplitIndex(startIndex: number, endIndex: number, partCount: number): number {
-    const targetOffset = getWordOffset(startIndex) + (getWordOffset(endIndex) - getWordOffset(startIndex)) / partCount;
+    const targetOffset =
+      getWordOffset(startIndex) + (getWordOffset(endIndex) - getWordOffset(startIndex)) / partCount;
     let index = startIndex + 1;
-    while (index <= endIndex - partCount && (getWordOffset(index) + getWordOffset(index + 1)) / 2 <= targetOffset) index++;
+    while (
+      index <= endIndex - partCount &&
+      (getWordOffset(index) + getWordOffset(index + 1)) / 2 <= targetOffset
+    )
+      index++;
     return index;
   }
 
@@ -33,7 +47,11 @@ export function divideIntoDays(chapterIds: readonly ChapterId[], dayCount: numbe
   for (let day = dayCount - 1; day > 0; day--) {
     boundaries[day] = findSplitIndex(boundaries[day - 1] ?? 0, boundaries[day + 1] ?? chapterCount, 2);
   }
-  return boundaries.slice(1).map((endIndex, day) => chapterIds.slice(boundaries[day], endIndex).sort((first, second) => first - second));
+  return boundaries
+    .slice(1)
+    .map((endIndex, day) =>
+      chapterIds.slice(boundaries[day], endIndex).sort((first, second) => first - second),
+    );
 }
 
 /** Merges sequences of chapters so that they advance at the same pace and end together. */
@@ -41,7 +59,10 @@ export function interleaveChapters(...sequences: ChapterId[][]): ChapterId[] {
   return sequences
     .flatMap((chapterIds) => {
       const getWordOffset = createWordOffsetLookup(chapterIds);
-      return chapterIds.map((chapterId, index) => ({ chapterId, position: getWordOffset(index) / getWordOffset(chapterIds.length) }));
+      return chapterIds.map((chapterId, index) => ({
+        chapterId,
+        position: getWordOffset(index) / getWordOffset(chapterIds.length),
+      }));
     })
     .sort((first, second) => first.position - second.position)
     .map(({ chapterId }) => chapterId);

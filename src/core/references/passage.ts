@@ -28,10 +28,7 @@ export function formatPassage({ startId, endId }: Passage): string {
 }
 
 /** Returns null for a verse number that only another translation uses. */
-async function getPassagePreview(
-  connection: Connection,
-  passage: Passage,
-): Promise<PassagePreview | null> {
+async function getPassagePreview(connection: Connection, passage: Passage): Promise<PassagePreview | null> {
   const listVerses = (column: 'displayId' | 'verseId') =>
     connection
       .selectFrom('verseText')
@@ -54,7 +51,10 @@ async function getPassagePreview(
   };
 }
 
-export async function listPassagePreviews(connection: Connection, passages: Passage[]): Promise<PassagePreview[]> {
+export async function listPassagePreviews(
+  connection: Connection,
+  passages: Passage[],
+): Promise<PassagePreview[]> {
   const previews: PassagePreview[] = [];
   for (const passage of removeDuplicatePassages(passages)) {
     const preview = await getPassagePreview(connection, passage);

@@ -19,9 +19,12 @@ describe('a typed reference', () => {
     expect(parseReferences(text).map(formatPassage)).toEqual([expected]);
   });
 
-  test.each(['John 3:99', 'John 99', 'John 0', 'Hezekiah 3:1', 'John', '3:16'])('"%s" names no passage', (text) => {
-    expect(parseReferences(text)).toEqual([]);
-  });
+  test.each(['John 3:99', 'John 99', 'John 0', 'Hezekiah 3:1', 'John', '3:16'])(
+    '"%s" names no passage',
+    (text) => {
+      expect(parseReferences(text)).toEqual([]);
+    },
+  );
 
   test.each([
     ['web', 'Romans 14:24', ['/passage/45/16?verse=25']],
@@ -53,12 +56,23 @@ describe('prose', () => {
     expect(findCitedPassages(text).map(formatPassage)).toEqual(expected);
   });
 
-  test.each(['met Mark 2 times', 'it is 3 hours', 'So 2 more', 'it is 3:15 already', 'Saw John 4:30 pm', 'I lost my job 2 weeks ago', 'I owe Luke 20', 'I love Genesis. 3 of us read it'])('"%s" cites nothing', (text) => {
+  test.each([
+    'met Mark 2 times',
+    'it is 3 hours',
+    'So 2 more',
+    'it is 3:15 already',
+    'Saw John 4:30 pm',
+    'I lost my job 2 weeks ago',
+    'I owe Luke 20',
+    'I love Genesis. 3 of us read it',
+  ])('"%s" cites nothing', (text) => {
     expect(findCitedPassages(text)).toEqual([]);
   });
 
   test('recognises the label of a verse of every book', () => {
-    const labels = BOOKS.map(({ number }) => formatVerseLabel(toVerseId({ book: number, chapter: 1, verse: 2 })));
+    const labels = BOOKS.map(({ number }) =>
+      formatVerseLabel(toVerseId({ book: number, chapter: 1, verse: 2 })),
+    );
 
     expect(findCitedPassages(labels.join('\n')).map(formatPassage)).toEqual(labels);
   });

@@ -28,10 +28,19 @@ export async function listSearchableItems(connection: Connection): Promise<Searc
         unixepoch(created_on) * 1000 FROM prayer_request
     ) ORDER BY is_closed, instant DESC
   `.execute(connection);
-  return rows.map(({ collection, id, text }) => ({ collection, id, text, searchableText: toSearchableText(text) }));
+  return rows.map(({ collection, id, text }) => ({
+    collection,
+    id,
+    text,
+    searchableText: toSearchableText(text),
+  }));
 }
 
-export function searchItems(items: readonly SearchableItem[], terms: SearchTerm[], limit: number): SearchPage<SearchableItem> {
+export function searchItems(
+  items: readonly SearchableItem[],
+  terms: SearchTerm[],
+  limit: number,
+): SearchPage<SearchableItem> {
   const isMatch = createTextMatcher(terms);
   const matches = items.filter(({ searchableText }) => isMatch(searchableText));
   return { rows: matches.slice(0, limit), totalCount: matches.length };

@@ -1,7 +1,15 @@
 import type { Connection } from '../../db/database';
 import { type SearchableItem, searchItems } from './item-search';
 import { parseSearchQuery, type SearchTerm } from './search-query';
-import { type BookRange, type EntryMatch, searchJournal, searchNotes, type SearchPage, searchVerses, type VerseMatch } from './search-repository';
+import {
+  type BookRange,
+  type EntryMatch,
+  searchJournal,
+  searchNotes,
+  type SearchPage,
+  searchVerses,
+  type VerseMatch,
+} from './search-repository';
 
 export type SearchScope = 'all' | 'bible' | 'journal' | 'notes' | 'plan';
 
@@ -28,7 +36,10 @@ function isInScope({ scope }: SearchRequest, groupScope: SearchScope): boolean {
 }
 
 /** Searches the groups that have an FTS5 index. */
-export async function searchTextGroups(connection: Connection, request: SearchRequest): Promise<SearchResults> {
+export async function searchTextGroups(
+  connection: Connection,
+  request: SearchRequest,
+): Promise<SearchResults> {
   const { query, limit, bookRange } = request;
   const terms = parseSearchQuery(query);
   if (terms.length === 0) return { terms };
@@ -40,10 +51,18 @@ export async function searchTextGroups(connection: Connection, request: SearchRe
   };
 }
 
-export function searchItemGroups(items: readonly SearchableItem[], request: SearchRequest): Pick<SearchResults, 'prayers' | 'planItems'> {
+export function searchItemGroups(
+  items: readonly SearchableItem[],
+  request: SearchRequest,
+): Pick<SearchResults, 'prayers' | 'planItems'> {
   const terms = parseSearchQuery(request.query);
   if (terms.length === 0) return {};
-  const searchGroup = (isPrayer: boolean): SearchPage<SearchableItem> => searchItems(items.filter(({ collection }) => (collection === 'prayers') === isPrayer), terms, request.limit);
+  const searchGroup = (isPrayer: boolean): SearchPage<SearchableItem> =>
+    searchItems(
+      items.filter(({ collection }) => (collection === 'prayers') === isPrayer),
+      terms,
+      request.limit,
+    );
   return {
     prayers: isInScope(request, 'journal') ? searchGroup(true) : undefined,
     planItems: isInScope(request, 'plan') ? searchGroup(false) : undefined,

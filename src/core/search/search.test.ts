@@ -13,7 +13,10 @@ import { buildSnippet, markMatches } from './text-matching';
 
 async function runSearch(app, query, options = {}) {
   const request = { query, scope: 'all', bookRange: { firstBook: 1, lastBook: 66 }, limit: 50, ...options };
-  return { ...(await app.read(searchTextGroups, request)), ...searchItemGroups(await app.read(listSearchableItems), request) };
+  return {
+    ...(await app.read(searchTextGroups, request)),
+    ...searchItemGroups(await app.read(listSearchableItems), request),
+  };
 }
 
 const renderParts = (parts) => parts.map(({ text, isMatch }) => (isMatch ? `[${text}]` : text)).join('');
@@ -37,10 +40,10 @@ describe('in the KJV', () => {
   });
 
   test('finds the spelling with a ligature by Caesar', async () => {
-  expect((await runSearch(app, 'Caesar Augustus')).verses.rows[0].text).toContain('Cæsar Augustus');
-});
+    expect((await runSearch(app, 'Caesar Augustus')).verses.rows[0].text).toContain('Cæsar Augustus');
+  });
 
-test('puts exact phrases before other matches', async () => {
+  test('puts exact phrases before other matches', async () => {
     const { verses } = await runSearch(app, 'be still');
 
     expect(verses.rows.map(({ text }) => Number(/\bbe still\b/i.test(text))).join('')).toMatch(/^1+0+$/);
@@ -49,7 +52,10 @@ test('puts exact phrases before other matches', async () => {
   test('lists matches in canonical order', async () => {
     const { verses } = await runSearch(app, 'Gethsemane');
 
-    expect(verses.rows.map(({ displayId }) => formatVerseLabel(displayId))).toEqual(['Matthew 26:36', 'Mark 14:32']);
+    expect(verses.rows.map(({ displayId }) => formatVerseLabel(displayId))).toEqual([
+      'Matthew 26:36',
+      'Mark 14:32',
+    ]);
   });
 
   test('limits the results and their count to a book', async () => {
@@ -59,7 +65,10 @@ test('puts exact phrases before other matches', async () => {
   });
 
   test('counts the matches beyond the limit', async () => {
-    expect((await runSearch(app, 'Gethsemane', { limit: 1 })).verses).toMatchObject({ totalCount: 2, rows: [{ verseId: 40_026_036 }] });
+    expect((await runSearch(app, 'Gethsemane', { limit: 1 })).verses).toMatchObject({
+      totalCount: 2,
+      rows: [{ verseId: 40_026_036 }],
+    });
   });
 
   test.each(['"', '*', '(', '%', '-', "'"])('finds nothing for %s', async (query) => {
@@ -71,7 +80,10 @@ test('puts exact phrases before other matches', async () => {
   });
 
   test('accepts any text as a query', async () => {
-    const fragment = fc.oneof(fc.constantFrom('"', '*', '(', ')', ':', '^', '-', "'", ' NEAR', ' OR ', ' NOT ', '\0'), fc.string({ unit: 'binary', maxLength: 3 }));
+    const fragment = fc.oneof(
+      fc.constantFrom('"', '*', '(', ')', ':', '^', '-', "'", ' NEAR', ' OR ', ' NOT ', '\0'),
+      fc.string({ unit: 'binary', maxLength: 3 }),
+    );
 
     await fc.assert(
       fc.asyncProperty(fc.array(fragment), async (fragments) => {
@@ -144,11 +156,15 @@ test('keeps the journal index consistent through edits', async () => {
 
   for (const body of ['Cæsar', 'self-control', '', 'Zoë']) await addJournalEntry(app, { body });
 
-  expect((await app.read((connection) => sql`PRAGMA integrity_check`.execute(connection))).rows).toEqual([{ integrityCheck: 'ok' }]);
+  expect((await app.read((connection) => sql`PRAGMA integrity_check`.execute(connection))).rows).toEqual([
+    { integrityCheck: 'ok' },
+  ]);
 });
 
 test('cuts a snippet at word boundaries around the longest match', () => {
   const text = `Still ${'before '.repeat(50)}be still ${'after '.repeat(50)}`;
 
-  expect(renderParts(buildSnippet(text, parseSearchQuery('be still')))).toMatch(/^…(before )+\[be still\]( after)+…$/);
+  expect(renderParts(buildSnippet(text, parseSearchQuery('be still')))).toMatch(
+    /^…(before )+\[be still\]( after)+…$/,
+  );
 });

@@ -14,7 +14,13 @@ export interface TextPart {
 /** Removes the differences that search ignores: case, accents and ligatures. */
 function foldText(text: string): string {
   const isAscii = !/[^\n -~]/.test(text);
-  return (isAscii ? text : normalizeCharacters(text).normalize('NFD').replace(/[\u0300-\u036F]/g, '')).toLowerCase();
+  return (
+    isAscii
+      ? text
+      : normalizeCharacters(text)
+          .normalize('NFD')
+          .replace(/[\u0300-\u036F]/g, '')
+  ).toLowerCase();
 }
 
 function listTokens(foldedText: string): string[] {
@@ -28,21 +34,36 @@ export function toSearchableText(text: string): string {
 }
 
 export function createTextMatcher(terms: SearchTerm[]): (searchableText: string) => boolean {
-  const substringsByTerm = terms.map(({ spellings, isPrefix }) => spellings.map((spelling) => ` ${listTokens(foldText(spelling)).join(' ')}${isPrefix ? '' : ' '}`));
-  return (searchableText) => substringsByTerm.every((substrings) => substrings.some((substring) => searchableText.includes(substring)));
+  const substringsByTerm = terms.map(({ spellings, isPrefix }) =>
+    spellings.map((spelling) => ` ${listTokens(foldText(spelling)).join(' ')}${isPrefix ? '' : ' '}`),
+  );
+  return (searchableText) =>
+    substringsByTerm.every((substrings) =>
+      substrings.some((substring) => searchableText.includes(substring)),
+    );
 }
 
 /** Returns the ranges of the words that match. Matches with one character between them become one range. */
 function findMatchRanges(text: string, terms: SearchTerm[]): TextRange[] {
-  const patterns = terms.map(({ word, isPrefix }) => ({ letters: listTokens(foldText(word)).join(''), isPrefix, spansSpaces: word.includes('-') }));
-  const tokens = [...text.matchAll(TOKEN_PATTERN)].map(({ 0: token, index }) => ({ letters: foldText(token).replace("'", ''), start: index, end: index + token.length }));
+  const patterns = terms.map(({ word, isPrefix }) => ({
+    letters: listTokens(foldText(word)).join(''),
+    isPrefix,
+    spansSpaces: word.includes('-'),
+  }));
+  const tokens = [...text.matchAll(TOKEN_PATTERN)].map(({ 0: token, index }) => ({
+    letters: foldText(token).replace("'", ''),
+    start: index,
+    end: index + token.length,
+  }));
 
   /** One word of the query can be several tokens of the text: "Bethel" is "Beth-el". */
   function findMatchEnd(tokenIndex: number, letters: string, pattern: (typeof patterns)[number]): number {
     const token = tokens[tokenIndex];
     if (!token) return 0;
     if (pattern.isPrefix ? token.letters.startsWith(letters) : token.letters === letters) return token.end;
-    const canContinue = letters.startsWith(token.letters) && (pattern.spansSpaces || /['-]/.test(foldText(text.charAt(token.end))));
+    const canContinue =
+      letters.startsWith(token.letters) &&
+      (pattern.spansSpaces || /['-]/.test(foldText(text.charAt(token.end))));
     return canContinue ? findMatchEnd(tokenIndex + 1, letters.slice(token.letters.length), pattern) : 0;
   }
 
@@ -61,7 +82,12 @@ function findMatchRanges(text: string, terms: SearchTerm[]): TextRange[] {
 
 function splitText(text: string, ranges: TextRange[], [start, end]: TextRange): TextPart[] {
   const offsets = [start, ...ranges.flat().map((offset) => Math.min(end, Math.max(start, offset)))];
-  return offsets.map((offset, index) => ({ text: text.slice(offset, offsets[index + 1] ?? end), isMatch: index % 2 === 1 })).filter((part) => part.text !== '');
+  return offsets
+    .map((offset, index) => ({
+      text: text.slice(offset, offsets[index + 1] ?? end),
+      isMatch: index % 2 === 1,
+    }))
+    .filter((part) => part.text !== '');
 }
 
 export function markMatches(text: string, terms: SearchTerm[]): TextPart[] {
@@ -72,10 +98,18 @@ export function markMatches(text: string, terms: SearchTerm[]): TextPart[] {
 export function buildSnippet(fullText: string, terms: SearchTerm[]): TextPart[] {
   const text = collapseWhitespace(fullText);
   const ranges = findMatchRanges(text, terms);
-  const [matchStart] = ranges.reduce((longest, range) => (range[1] - range[0] > longest[1] - longest[0] ? range : longest), [0, 0]);
-  const start = text.lastIndexOf(' ', Math.min(matchStart - SNIPPET_LEAD_LENGTH, text.length - SNIPPET_LENGTH)) + 1;
+  const [matchStart] = ranges.reduce(
+    (longest, range) => (range[1] - range[0] > longest[1] - longest[0] ? range : longest),
+    [0, 0],
+  );
+  const start =
+    text.lastIndexOf(' ', Math.min(matchStart - SNIPPET_LEAD_LENGTH, text.length - SNIPPET_LENGTH)) + 1;
   const end = `${text} `.indexOf(' ', Math.min(text.length, start + SNIPPET_LENGTH));
 
   const ellipsis = [{ text: '…', isMatch: false }];
-  return [...(start > 0 ? ellipsis : []), ...splitText(text, ranges, [start, end]), ...(end < text.length ? ellipsis : [])];
+  return [
+    ...(start > 0 ? ellipsis : []),
+    ...splitText(text, ranges, [start, end]),
+    ...(end < text.length ? ellipsis : []),
+  ];
 }

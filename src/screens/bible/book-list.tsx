@@ -12,14 +12,14 @@ import { ListRow } from '../../ui/list-row';
 
 export function BookList({ books }: { books: readonly Book[] }): ReactNode {
   const { formatCount } = useFormatter();
-const readChapterIds = useDatabaseQuery(['readChapterIds'], listReadChapterIds) ?? [];
-const readIdsByBook = groupBy(readChapterIds, (chapterId) => toChapterRef(chapterId).book);
+  const readChapterIds = useDatabaseQuery(['readChapterIds'], listReadChapterIds) ?? [];
+  const readIdsByBook = groupBy(readChapterIds, (chapterId) => toChapterRef(chapterId).book);
 
   function describeBook({ number, chapterCount }: Book): string {
-  const readCount = readIdsByBook.get(number)?.length ?? 0;
-  if (readCount === 0) return formatCount(chapterCount, 'chapter');
-  return readCount === chapterCount ? 'All read' : `${readCount} of ${chapterCount} read`;
-}
+    const readCount = readIdsByBook.get(number)?.length ?? 0;
+    if (readCount === 0) return formatCount(chapterCount, 'chapter');
+    return readCount === chapterCount ? 'All read' : `${readCount} of ${chapterCount} read`;
+  }
 
   return [...groupBy(books, ({ division }) => division)].map(([division, divisionBooks]) => (
     <Field key={division} label={division}>

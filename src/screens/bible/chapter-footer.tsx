@@ -20,16 +20,23 @@ interface ChapterFooterProps {
 
 export function ChapterFooter({ chapter, onOpenChapter }: ChapterFooterProps): ReactNode {
   const { timeZone } = useCurrentTime();
-const chapterId = toChapterId(chapter);
-const isRead = useDatabaseQuery(['isChapterRead', chapterId, timeZone], (connection) => isChapterRead(connection, chapterId, timeZone));
-const { mutate: saveRead } = useDatabaseMutation(setChapterRead);
-const previousChapter = getAdjacentChapter(chapter, -1);
+  const chapterId = toChapterId(chapter);
+  const isRead = useDatabaseQuery(['isChapterRead', chapterId, timeZone], (connection) =>
+    isChapterRead(connection, chapterId, timeZone),
+  );
+  const { mutate: saveRead } = useDatabaseMutation(setChapterRead);
+  const previousChapter = getAdjacentChapter(chapter, -1);
   const nextChapter = getAdjacentChapter(chapter, 1);
 
   return (
     <Column gap="md" style={styles.footer}>
-      <CompletionButton isDone={isRead ?? false} openLabel="Mark as read" doneLabel="Read" onChange={(isDone) => saveRead({ chapterId, isRead: isDone })} />
-<Row gap="sm" wrap>
+      <CompletionButton
+        isDone={isRead ?? false}
+        openLabel="Mark as read"
+        doneLabel="Read"
+        onChange={(isDone) => saveRead({ chapterId, isRead: isDone })}
+      />
+      <Row gap="sm" wrap>
         {previousChapter && (
           <Button
             size="small"

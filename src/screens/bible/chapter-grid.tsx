@@ -19,15 +19,18 @@ interface ChapterGridProps {
 }
 
 export function ChapterGrid({ book, currentChapter, onSelect }: ChapterGridProps): ReactNode {
-  const colors = useColors(); const readChapterIds = new Set(useDatabaseQuery(['readChapterIds'], listReadChapterIds));
+  const colors = useColors();
+  const readChapterIds = new Set(useDatabaseQuery(['readChapterIds'], listReadChapterIds));
 
   return (
     <Row wrap style={styles.grid}>
-      {listChapters(book).map((ref) => { const isRead = readChapterIds.has(toChapterId(ref));
+      {listChapters(book).map((ref) => {
+        const isRead = readChapterIds.has(toChapterId(ref));
         return (
           <View key={ref.chapter} style={styles.cell}>
             <Card
-              aria-label={`Chapter ${ref.chapter}${isRead ? ', read' : ''}`} tone={isRead ? 'primaryContainer' : 'surface'}
+              aria-label={`Chapter ${ref.chapter}${isRead ? ', read' : ''}`}
+              tone={isRead ? 'primaryContainer' : 'surface'}
               onPress={() => onSelect(ref)}
               style={[
                 styles.tile,
@@ -36,7 +39,12 @@ export function ChapterGrid({ book, currentChapter, onSelect }: ChapterGridProps
             >
               <Text weight="medium" isCompact>
                 {ref.chapter}
-              </Text>{isRead && <View style={styles.readMark}><Icon icon={Check} color="primary" size={11} strokeWidth={3} /></View>}
+              </Text>
+              {isRead && (
+                <View style={styles.readMark}>
+                  <Icon icon={Check} color="primary" size={11} strokeWidth={3} />
+                </View>
+              )}
             </Card>
           </View>
         );
@@ -47,6 +55,7 @@ export function ChapterGrid({ book, currentChapter, onSelect }: ChapterGridProps
 
 const styles = StyleSheet.create({
   grid: { margin: -spacing.xs },
-  readMark: { position: 'absolute', top: 6, right: 6 }, cell: { width: '20%', padding: spacing.xs },
+  readMark: { position: 'absolute', top: 6, right: 6 },
+  cell: { width: '20%', padding: spacing.xs },
   tile: { height: 54, alignItems: 'center', justifyContent: 'center', padding: 0, borderRadius: radii.input },
 });

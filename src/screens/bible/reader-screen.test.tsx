@@ -3,7 +3,15 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestApp } from '../../../test/create-test-app';
-import { closeApp, enterText, flushUpdates, pressButton, pressControl, pressText, renderApp } from '../../../test/render-app';
+import {
+  closeApp,
+  enterText,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  pressText,
+  renderApp,
+} from '../../../test/render-app';
 import { importTranslation } from '../../core/bible/translation-import';
 import { saveNote } from '../../core/verses/note-repository';
 import { setVersePinned } from '../../core/verses/pin-repository';
@@ -34,10 +42,19 @@ describe('navigation', () => {
     expect(await screen.findByRole('heading', { name: 'Matthew 1' })).toBeVisible();
   });
 
-  test.each([[-120, 'Matthew 2'], [120, 'Malachi 4'], [30, 'Matthew 1']])('a swipe of %d points from Matthew 1 shows %s', async (translationX, expected) => {
+  test.each([
+    [-120, 'Matthew 2'],
+    [120, 'Malachi 4'],
+    [30, 'Matthew 1'],
+  ])('a swipe of %d points from Matthew 1 shows %s', async (translationX, expected) => {
     await renderReader('/bible/40/1');
 
-    act(() => fireGestureHandler(getByGestureTestId('chapter-swipe'), [{ state: State.ACTIVE }, { state: State.END, translationX }]));
+    act(() =>
+      fireGestureHandler(getByGestureTestId('chapter-swipe'), [
+        { state: State.ACTIVE },
+        { state: State.END, translationX },
+      ]),
+    );
     await flushUpdates();
 
     expect(screen.getByRole('heading', { name: expected })).toBeVisible();
@@ -52,19 +69,25 @@ describe('navigation', () => {
     expect(await screen.findByRole('button', { name: 'Continue reading' })).toHaveTextContent(/John 3:16/);
   });
 
-  test.each(['/bible/67/1', '/bible/43/99', '/bible/john/3', '/bible/67'])('shows the not-found state for %s', async (url) => {
-    await renderReader(url);
+  test.each(['/bible/67/1', '/bible/43/99', '/bible/john/3', '/bible/67'])(
+    'shows the not-found state for %s',
+    async (url) => {
+      await renderReader(url);
 
-    expect(await screen.findByText(/isn’t in the Bible/)).toBeVisible();
-  });
+      expect(await screen.findByText(/isn’t in the Bible/)).toBeVisible();
+    },
+  );
 });
 
 describe('options', () => {
-  test.each([{ translationId: 'kjv' }, { isScreenReaderEnabled: true }])('has one control for each verse with %j', async (options) => {
-    await renderReader('/bible/43/3', options);
+  test.each([{ translationId: 'kjv' }, { isScreenReaderEnabled: true }])(
+    'has one control for each verse with %j',
+    async (options) => {
+      await renderReader('/bible/43/3', options);
 
-    expect(await screen.findByRole('button', { name: /^For God so loved/ })).toBeVisible();
-  });
+      expect(await screen.findByRole('button', { name: /^For God so loved/ })).toBeVisible();
+    },
+  );
 
   test('switches the WEB to the verse layout', async () => {
     await renderReader('/bible/43/3');
@@ -76,12 +99,15 @@ describe('options', () => {
     expect(await screen.findByRole('button', { name: /^For God so loved/ })).toBeVisible();
   });
 
-  test('enlarges the text', async () => { await renderReader('/bible/19/23');
+  test('enlarges the text', async () => {
+    await renderReader('/bible/19/23');
     await pressButton('Reader options');
 
     await pressButton('Larger text');
 
-    expect(screen.getByText('A Psalm by David.', { includeHiddenElements: true })).toHaveStyle({ fontSize: 21 * 0.85 });
+    expect(screen.getByText('A Psalm by David.', { includeHiddenElements: true })).toHaveStyle({
+      fontSize: 21 * 0.85,
+    });
   });
 
   test('shows the words of Jesus in red', async () => {
@@ -113,18 +139,25 @@ describe('after a switch from the KJV to the WEB', () => {
   test.each([
     [45_016_025, '/bible/45/16?verse=25', /^Now to him who is able/, 'Romans 14:24'],
     [40_023_014, '/bible/40/23?verse=14', /devour widows’ houses/, 'Matthew 23:13'],
-  ])('the note on verse %d marks the same words under their WEB number', async (verseId, url, words, label) => {
-    await renderWithKjvNote(verseId, url);
+  ])(
+    'the note on verse %d marks the same words under their WEB number',
+    async (verseId, url, words, label) => {
+      await renderWithKjvNote(verseId, url);
 
-    fireEvent.press(within(await screen.findByRole('button', { name: words })).getByLabelText('Has a note'));
+      fireEvent.press(
+        within(await screen.findByRole('button', { name: words })).getByLabelText('Has a note'),
+      );
 
-    expect(await screen.findByRole('heading', { name: label })).toBeVisible();
-  });
+      expect(await screen.findByRole('heading', { name: label })).toBeVisible();
+    },
+  );
 
   test('a pin on Acts 8:37 says that the verse is absent', async () => {
     await renderWithKjvNote(44_008_037, '/');
 
-    expect(await screen.findByRole('button', { name: 'Acts 8:37' })).toHaveTextContent(/Not in this translation/);
+    expect(await screen.findByRole('button', { name: 'Acts 8:37' })).toHaveTextContent(
+      /Not in this translation/,
+    );
   });
 
   test('a note on Acts 8:37 still opens', async () => {

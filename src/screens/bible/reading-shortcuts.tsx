@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/list-row';
 
 export function ReadingShortcuts(): ReactNode {
   const plans = useDatabaseQuery(['readingPlans'], listReadingPlans);
-const lastReadVerseId = usePreference('lastReadVerseId');
+  const lastReadVerseId = usePreference('lastReadVerseId');
   const lastReadVerse = useDatabaseQuery(
     ['lastReadVerse', lastReadVerseId],
     async (connection) => (lastReadVerseId === null ? null : getVerse(connection, lastReadVerseId)),
@@ -23,15 +23,19 @@ const lastReadVerseId = usePreference('lastReadVerseId');
   );
 
   return (
-    <>{plans?.map((plan) => plan.nextDay && <ReadingPlanCard key={plan.id} plan={plan} />)}<CardList>
-      {lastReadVerse && (
-        <ListRow
-          icon={BookOpen}
-          title="Continue reading"
-          value={formatVerseLabel(lastReadVerse.displayId)}
-          onPress={() => router.push(getVersePath(lastReadVerse.verseId, 'bible'))}
-        />
-      )}
-    <ListRow icon={CalendarCheck} title="Reading plans" onPress={() => router.push('/reading-plans')} /></CardList></>
+    <>
+      {plans?.map((plan) => plan.nextDay && <ReadingPlanCard key={plan.id} plan={plan} />)}
+      <CardList>
+        {lastReadVerse && (
+          <ListRow
+            icon={BookOpen}
+            title="Continue reading"
+            value={formatVerseLabel(lastReadVerse.displayId)}
+            onPress={() => router.push(getVersePath(lastReadVerse.verseId, 'bible'))}
+          />
+        )}
+        <ListRow icon={CalendarCheck} title="Reading plans" onPress={() => router.push('/reading-plans')} />
+      </CardList>
+    </>
   );
 }

@@ -7,7 +7,10 @@ import { addChecklist, addDeadline, addHabit } from '../../../test/test-records'
 test('shows a new user the welcome card and no section', async () => {
   await renderApp(await createTestApp());
 
-  expect((await screen.findAllByRole('heading')).map(({ props }) => props.children)).toEqual(['Good morning', 'Welcome']);
+  expect((await screen.findAllByRole('heading')).map(({ props }) => props.children)).toEqual([
+    'Good morning',
+    'Welcome',
+  ]);
 });
 
 test('checks a habit in place', async () => {

@@ -21,8 +21,12 @@ import type { ListSection } from '../../ui/sectioned-list';
 export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): ListSection[] {
   const { habits, deadlines, checklists, goals, pins, hasJournalEntry, hasPlanItems } = dashboard;
   return [
-    { key: 'devotionalFlow', hasSeparateCards: true, rows: [<DevotionalFlowCard key="card" flow={dashboard.devotionalFlow} />] },
-{
+    {
+      key: 'devotionalFlow',
+      hasSeparateCards: true,
+      rows: [<DevotionalFlowCard key="card" flow={dashboard.devotionalFlow} />],
+    },
+    {
       key: 'habits',
       header: <SectionHeader title="Habits" detail={formatHabitCount(habits)} />,
       rows: habits.map((habit) => <TodayHabitRow key={habit.id} habit={habit} />),

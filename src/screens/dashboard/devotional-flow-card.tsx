@@ -19,11 +19,19 @@ import { radii, spacing } from '../../ui/tokens';
 
 function describeFlow({ steps, planDays, requestCount }: DevotionalFlow, { formatCount }: Formatter): string {
   const reading = formatChapters(planDays.flatMap(({ chapterIds }) => chapterIds));
-  const parts = [reading || (steps.includes('verse') && 'today’s verse'), requestCount > 0 && formatCount(requestCount, 'prayer'), 'journal'];
+  const parts = [
+    reading || (steps.includes('verse') && 'today’s verse'),
+    requestCount > 0 && formatCount(requestCount, 'prayer'),
+    'journal',
+  ];
   return capitalize(parts.filter(Boolean).join(' · '));
 }
 
-export const DevotionalFlowCard = memo(function DevotionalFlowCard({ flow }: { flow: DevotionalFlow }): ReactNode {
+export const DevotionalFlowCard = memo(function DevotionalFlowCard({
+  flow,
+}: {
+  flow: DevotionalFlow;
+}): ReactNode {
   const colors = useColors();
   const formatter = useFormatter();
   return (
@@ -33,9 +41,13 @@ export const DevotionalFlowCard = memo(function DevotionalFlowCard({ flow }: { f
       </View>
       <Column fill>
         <Text weight="semibold">Quiet time</Text>
-        <Text variant="caption" color="textSecondary">{flow.isCompleted ? 'Finished for today. Go in peace.' : describeFlow(flow, formatter)}</Text>
+        <Text variant="caption" color="textSecondary">
+          {flow.isCompleted ? 'Finished for today. Go in peace.' : describeFlow(flow, formatter)}
+        </Text>
       </Column>
-      {!flow.isCompleted && <Button size="small" label="Begin" onPress={() => router.navigate('/devotional-flow')} />}
+      {!flow.isCompleted && (
+        <Button size="small" label="Begin" onPress={() => router.navigate('/devotional-flow')} />
+      )}
     </Card>
   );
 });

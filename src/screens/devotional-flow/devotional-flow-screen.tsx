@@ -1,7 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
 import { goBack } from '../../components/navigation';
-import { completeDevotionalFlow, type DevotionalFlow, getDevotionalFlow } from '../../core/devotional-flow/devotional-flow';
+import {
+  completeDevotionalFlow,
+  type DevotionalFlow,
+  getDevotionalFlow,
+} from '../../core/devotional-flow/devotional-flow';
 import { useToday } from '../../hooks/use-current-time';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -12,7 +16,9 @@ const STEP_COMPONENTS = { verse: VerseStep, reading: ReadingStep, prayer: Prayer
 
 export function DevotionalFlowScreen(): ReactNode {
   const [date] = useState(useToday());
-  const flow = useDatabaseQuery(['startedDevotionalFlow', date], (connection) => getDevotionalFlow(connection, date));
+  const flow = useDatabaseQuery(['startedDevotionalFlow', date], (connection) =>
+    getDevotionalFlow(connection, date),
+  );
   return <Screen>{flow && <StartedFlow initialFlow={flow} />}</Screen>;
 }
 

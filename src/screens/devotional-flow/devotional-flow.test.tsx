@@ -30,7 +30,10 @@ test('shows all chapters of the reading in one scroll', async () => {
   expect(await screen.findAllByRole('heading', { name: /^John [34]$/ })).toHaveLength(2);
 });
 
-test.each([['Continue', [43_003, 43_004]], ['Skip', []]])('%s on the reading marks %j as read', async (label, expected) => {
+test.each([
+  ['Continue', [43_003, 43_004]],
+  ['Skip', []],
+])('%s on the reading marks %j as read', async (label, expected) => {
   const app = await openReadingStep();
 
   await pressButton(label);

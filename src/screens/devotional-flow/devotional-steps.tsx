@@ -26,7 +26,9 @@ export function VerseStep(step: StepProps): ReactNode {
       <ScreenScrollView>
         <StepTitle step={step} title="Be still" />
         <DailyVerseCard verse={step.flow.verse} />
-        <Text variant="excerpt" color="textSecondary" align="center" style={{ fontStyle: 'italic' }}>Take a breath, and read it slowly.</Text>
+        <Text variant="excerpt" color="textSecondary" align="center" style={{ fontStyle: 'italic' }}>
+          Take a breath, and read it slowly.
+        </Text>
       </ScreenScrollView>
     </StepLayout>
   );
@@ -49,30 +51,60 @@ export function ReadingStep(step: StepProps): ReactNode {
 export function PrayerStep(step: StepProps): ReactNode {
   const today = useToday();
   const { isLocked } = useJournalLock();
-  const requests = useDatabaseQuery(['todayRequests', today], (connection) => listTodayRequests(connection, today)) ?? [];
+  const requests =
+    useDatabaseQuery(['todayRequests', today], (connection) => listTodayRequests(connection, today)) ?? [];
   const { mutate: savePrayed } = useDatabaseMutation(setRequestsPrayed);
   const requestIds = requests.filter(({ lastPrayedOn }) => lastPrayedOn !== today).map(({ id }) => id);
 
-  if (isLocked) return <StepLayout step={step}><LockedState /></StepLayout>;
+  if (isLocked)
+    return (
+      <StepLayout step={step}>
+        <LockedState />
+      </StepLayout>
+    );
   return (
     <StepLayout step={step} onContinue={step.onAdvance}>
       <SectionedList
         ListHeaderComponent={<StepTitle step={step} title="Pray" />}
         ListHeaderComponentStyle={screenStyles.listHeader}
-        ListFooterComponent={requestIds.length > 1 ? <Button variant="text" size="small" label="Mark all as prayed" onPress={() => savePrayed({ requestIds, isPrayed: true })} /> : null}
-        sections={[{ key: 'requests', hasSeparateCards: true, rows: requests.map((request) => <PrayerCard key={request.id} request={request} />) }]}
+        ListFooterComponent={
+          requestIds.length > 1 ? (
+            <Button
+              variant="text"
+              size="small"
+              label="Mark all as prayed"
+              onPress={() => savePrayed({ requestIds, isPrayed: true })}
+            />
+          ) : null
+        }
+        sections={[
+          {
+            key: 'requests',
+            hasSeparateCards: true,
+            rows: requests.map((request) => <PrayerCard key={request.id} request={request} />),
+          },
+        ]}
       />
     </StepLayout>
   );
 }
 
 export function JournalStep(step: StepProps): ReactNode {
-  if (useJournalLock().isLocked) return <StepLayout step={step}><LockedState /></StepLayout>;
+  if (useJournalLock().isLocked)
+    return (
+      <StepLayout step={step}>
+        <LockedState />
+      </StepLayout>
+    );
   return (
     <JournalEditorLoader date={step.flow.date}>
       {(editor) => (
         <StepLayout step={step} status={<SaveStatusLabel editor={editor} />}>
-          <JournalEditor editor={editor} autoFocus mainAction={<Button label="Done" onPress={step.onAdvance} style={{ flex: 1 }} />} />
+          <JournalEditor
+            editor={editor}
+            autoFocus
+            mainAction={<Button label="Done" onPress={step.onAdvance} style={{ flex: 1 }} />}
+          />
         </StepLayout>
       )}
     </JournalEditorLoader>

@@ -37,14 +37,36 @@ export function StepLayout({ step, status, onContinue, children }: StepLayoutPro
   const colors = useColors();
   return (
     <>
-      <TopBar actions={<View style={styles.status}>{status === undefined ? <Button size="small" variant="plain" label="Skip" onPress={step.onAdvance} /> : status}</View>}>
+      <TopBar
+        actions={
+          <View style={styles.status}>
+            {status === undefined ? (
+              <Button size="small" variant="plain" label="Skip" onPress={step.onAdvance} />
+            ) : (
+              status
+            )}
+          </View>
+        }
+      >
         <IconButton icon={X} label="Close" onPress={goBack} />
         <Row fill accessible role="img" aria-label={formatPosition(step)} style={styles.progress}>
-          {step.flow.steps.map((name, index) => <View key={name} style={[styles.segment, { backgroundColor: index <= step.stepIndex ? colors.primary : colors.surfaceMuted }]} />)}
+          {step.flow.steps.map((name, index) => (
+            <View
+              key={name}
+              style={[
+                styles.segment,
+                { backgroundColor: index <= step.stepIndex ? colors.primary : colors.surfaceMuted },
+              ]}
+            />
+          ))}
         </Row>
       </TopBar>
       <Column fill>{children}</Column>
-      {onContinue && <View style={screenStyles.footer}><Button label="Continue" onPress={onContinue} /></View>}
+      {onContinue && (
+        <View style={screenStyles.footer}>
+          <Button label="Continue" onPress={onContinue} />
+        </View>
+      )}
     </>
   );
 }
@@ -52,8 +74,12 @@ export function StepLayout({ step, status, onContinue, children }: StepLayoutPro
 export function StepTitle({ step, title }: { step: StepProps; title: string }): ReactNode {
   return (
     <Column gap="xs" style={styles.title}>
-      <Text variant="overline" color="textSecondary">Quiet time · {formatPosition(step)}</Text>
-      <Text variant="display" role="heading">{title}</Text>
+      <Text variant="overline" color="textSecondary">
+        Quiet time · {formatPosition(step)}
+      </Text>
+      <Text variant="display" role="heading">
+        {title}
+      </Text>
     </Column>
   );
 }

@@ -99,8 +99,8 @@ const HistoryRow = memo(function HistoryRow({
   entry: GoalProgress;
 }): ReactNode {
   const { formatAmount, formatRelativeDate } = useFormatter();
-const { today, timeZone } = useCurrentTime();
-const date = toLocalDate(at, timeZone);
+  const { today, timeZone } = useCurrentTime();
+  const date = toLocalDate(at, timeZone);
   const formatInstant = useInstantFormatter();
   const isIncrease = deltaThousandths > 0;
   return (

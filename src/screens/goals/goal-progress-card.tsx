@@ -49,12 +49,12 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
           diameter={52}
           onPress={() => addProgress({ id: goal.id, deltaThousandths: -THOUSANDTHS_PER_UNIT })}
         />
-        <ProgressRing
-          percent={percent}
-          diameter={diameter}
-          strokeWidth={12}
-        >
-          <Text variant="display" maxFontSizeMultiplier={1} style={{ fontSize: diameter * 0.23, lineHeight: diameter * 0.27 }}>
+        <ProgressRing percent={percent} diameter={diameter} strokeWidth={12}>
+          <Text
+            variant="display"
+            maxFontSizeMultiplier={1}
+            style={{ fontSize: diameter * 0.23, lineHeight: diameter * 0.27 }}
+          >
             {percent}%
           </Text>
           <Text variant="caption" color="textSecondary" align="center" isCompact numberOfLines={2}>

@@ -25,18 +25,25 @@ export function CitingEntriesScreen(): ReactNode {
 
 function CitingEntries({ displayId }: { displayId: VerseId }): ReactNode {
   const { formatDate } = useFormatter();
-  const { items, loadMore } = usePagedQuery(['citingEntries', displayId], (connection, limit) => listJournalPreviews(connection, { limit, citedDisplayId: displayId }));
+  const { items, loadMore } = usePagedQuery(['citingEntries', displayId], (connection, limit) =>
+    listJournalPreviews(connection, { limit, citedDisplayId: displayId }),
+  );
   const label = formatVerseLabel(displayId);
 
   return (
     <Screen>
       <BackBar />
       <SectionedList
-        sections={items && buildEntrySections(items, (month) => <SectionHeader title={formatDate(month, 'monthYear')} />)}
+        sections={
+          items &&
+          buildEntrySections(items, (month) => <SectionHeader title={formatDate(month, 'monthYear')} />)
+        }
         onEndReached={loadMore}
         ListHeaderComponent={<ScreenTitle title={label} subtitle="In your journal" />}
         ListHeaderComponentStyle={screenStyles.listHeader}
-        emptyState={<EmptyState title={`No entry mentions ${label}.`} action={{ label: 'Go back', onPress: goBack }} />}
+        emptyState={
+          <EmptyState title={`No entry mentions ${label}.`} action={{ label: 'Go back', onPress: goBack }} />
+        }
       />
     </Screen>
   );

@@ -18,8 +18,8 @@ import { Screen, screenStyles } from '../../ui/screen';
 import { TabHeader } from '../../ui/top-bar';
 
 const SEGMENTS = [
-{ value: 'entries', label: 'Entries' },
-{ value: 'prayers', label: 'Prayer list' },
+  { value: 'entries', label: 'Entries' },
+  { value: 'prayers', label: 'Prayer list' },
 ] as const;
 
 export function JournalScreen(): ReactNode {
@@ -40,7 +40,8 @@ export function JournalScreen(): ReactNode {
 
 function UnlockedJournal(): ReactNode {
   const today = useToday();
-  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false); const [{ value: segment }, selectSegment] = useRouteOption('segment', SEGMENTS);
+  const [isDateSheetOpen, setIsDateSheetOpen] = useState(false);
+  const [{ value: segment }, selectSegment] = useRouteOption('segment', SEGMENTS);
 
   return (
     <>
@@ -49,18 +50,35 @@ function UnlockedJournal(): ReactNode {
         actions={
           <>
             <IconButton icon={Search} label="Search" onPress={() => router.push('/search?scope=journal')} />
-            {segment === 'prayers' ? <IconButton icon={Plus} variant="primary" label="New request" onPress={() => router.navigate('/prayers/edit')} /> : <><IconButton icon={CalendarDays} label="Go to a date" onPress={() => setIsDateSheetOpen(true)} />
-            <IconButton
-              icon={Plus}
-              variant="primary"
-              label="Write today’s entry"
-              onPress={() => router.push(`/journal/${today}`)}
-            /></>}
+            {segment === 'prayers' ? (
+              <IconButton
+                icon={Plus}
+                variant="primary"
+                label="New request"
+                onPress={() => router.navigate('/prayers/edit')}
+              />
+            ) : (
+              <>
+                <IconButton
+                  icon={CalendarDays}
+                  label="Go to a date"
+                  onPress={() => setIsDateSheetOpen(true)}
+                />
+                <IconButton
+                  icon={Plus}
+                  variant="primary"
+                  label="Write today’s entry"
+                  onPress={() => router.push(`/journal/${today}`)}
+                />
+              </>
+            )}
           </>
         }
       />
-      <View style={screenStyles.toolbar}><SegmentedControl label="Journal" options={SEGMENTS} value={segment} onChange={selectSegment} /></View>
-{segment === 'entries' ? <EntryList /> : <PrayerList />}
+      <View style={screenStyles.toolbar}>
+        <SegmentedControl label="Journal" options={SEGMENTS} value={segment} onChange={selectSegment} />
+      </View>
+      {segment === 'entries' ? <EntryList /> : <PrayerList />}
       {isDateSheetOpen && <EntryDateSheet onClose={() => setIsDateSheetOpen(false)} />}
     </>
   );

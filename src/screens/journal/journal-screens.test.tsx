@@ -1,7 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../../test/create-test-app';
-import { advanceTime, enterText, pressButton, pressDialogButton, pressText, renderApp, setAppState } from '../../../test/render-app';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressDialogButton,
+  pressText,
+  renderApp,
+  setAppState,
+} from '../../../test/render-app';
 import { addJournalEntry } from '../../../test/test-records';
 
 function listEntries(app) {
@@ -143,7 +151,9 @@ describe('list', () => {
   test('groups entries by month, newest first', async () => {
     await renderList([{ date: '2026-12-25' }, { date: '2027-01-03' }]);
 
-    expect((await screen.findAllByRole('heading', { name: /20\d\d/ })).map(({ props }) => props.children)).toEqual(['January 2027', 'December 2026']);
+    expect(
+      (await screen.findAllByRole('heading', { name: /20\d\d/ })).map(({ props }) => props.children),
+    ).toEqual(['January 2027', 'December 2026']);
   });
 
   test('shows a cited passage as a chip', async () => {
@@ -155,7 +165,9 @@ describe('list', () => {
   test('shows the entry of one year ago above the list', async () => {
     await renderList([{ date: '2026-01-12', body: 'Where will we live?' }]);
 
-    expect(await screen.findByRole('button', { name: 'One year ago today' })).toHaveTextContent(/Where will we live\?/);
+    expect(await screen.findByRole('button', { name: 'One year ago today' })).toHaveTextContent(
+      /Where will we live\?/,
+    );
   });
 
   test('opens a marked day from the date picker', async () => {

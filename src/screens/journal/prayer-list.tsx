@@ -36,11 +36,20 @@ export function PrayerList(): ReactNode {
 
 function useRequests(isAnswered: boolean): PrayerRequest[] | undefined {
   const today = useToday();
-  return useDatabaseQuery(['prayerRequests', today, isAnswered], (connection) => listPrayerRequests(connection, today, { isAnswered }), { keepsPreviousData: true });
+  return useDatabaseQuery(
+    ['prayerRequests', today, isAnswered],
+    (connection) => listPrayerRequests(connection, today, { isAnswered }),
+    { keepsPreviousData: true },
+  );
 }
 
 function buildSection(title: string, requests: PrayerRequest[], detail?: string): ListSection {
-  return { key: title, header: <SectionHeader title={title} detail={detail} />, hasSeparateCards: true, rows: requests.map((request) => <PrayerCard key={request.id} request={request} />) };
+  return {
+    key: title,
+    header: <SectionHeader title={title} detail={detail} />,
+    hasSeparateCards: true,
+    rows: requests.map((request) => <PrayerCard key={request.id} request={request} />),
+  };
 }
 
 function OpenRequests(): ReactNode {
@@ -52,8 +61,20 @@ function OpenRequests(): ReactNode {
   const prayedCount = dueRequests.filter(({ lastPrayedOn }) => lastPrayedOn === today).length;
   return (
     <SectionedList
-      emptyState={<EmptyState period="evening" title="Who or what is on your heart?" action={{ label: 'Add a request', icon: Plus, onPress: () => router.navigate('/prayers/edit') }} />}
-      sections={[buildSection('Today', dueRequests, `${prayedCount} of ${dueRequests.length}`), buildSection('Other days', requests.filter((request) => !isRequestDue(request, today)))]}
+      emptyState={
+        <EmptyState
+          period="evening"
+          title="Who or what is on your heart?"
+          action={{ label: 'Add a request', icon: Plus, onPress: () => router.navigate('/prayers/edit') }}
+        />
+      }
+      sections={[
+        buildSection('Today', dueRequests, `${prayedCount} of ${dueRequests.length}`),
+        buildSection(
+          'Other days',
+          requests.filter((request) => !isRequestDue(request, today)),
+        ),
+      ]}
     />
   );
 }
@@ -63,8 +84,19 @@ function AnsweredRequests({ onShowOpen }: { onShowOpen: () => void }): ReactNode
   const requests = useRequests(true);
   return (
     <SectionedList
-      emptyState={<EmptyState title="Answered prayers will gather here." action={{ label: 'See your requests', onPress: onShowOpen }} />}
-      sections={requests && [...groupBy(requests, ({ answeredOn }) => answeredOn?.slice(0, 4) ?? '')].map(([year, yearRequests]) => buildSection(year, yearRequests, formatCount(yearRequests.length, 'answer')))}
+      emptyState={
+        <EmptyState
+          title="Answered prayers will gather here."
+          action={{ label: 'See your requests', onPress: onShowOpen }}
+        />
+      }
+      sections={
+        requests &&
+        [...groupBy(requests, ({ answeredOn }) => answeredOn?.slice(0, 4) ?? '')].map(
+          ([year, yearRequests]) =>
+            buildSection(year, yearRequests, formatCount(yearRequests.length, 'answer')),
+        )
+      }
     />
   );
 }

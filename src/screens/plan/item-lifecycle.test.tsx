@@ -9,7 +9,12 @@ const KINDS = [
   { noun: 'habit', addItem: addHabit, titleLabel: 'Title', isArchivable: true },
   { noun: 'checklist', addItem: addChecklist, titleLabel: 'Title' },
   { noun: 'deadline', addItem: addDeadline, titleLabel: 'Title' },
-  { noun: 'project', addItem: (app, { title }) => addProject(app, { name: title }), titleLabel: 'Name', isArchivable: true },
+  {
+    noun: 'project',
+    addItem: (app, { title }) => addProject(app, { name: title }),
+    titleLabel: 'Name',
+    isArchivable: true,
+  },
 ];
 
 async function openDetail({ noun, addItem }, title) {

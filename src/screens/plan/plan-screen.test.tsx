@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../../test/create-test-app';
-import { enterText, flushUpdates, pickDateTime, pressButton, pressControl, pressDialogButton, renderApp } from '../../../test/render-app';
+import {
+  enterText,
+  flushUpdates,
+  pickDateTime,
+  pressButton,
+  pressControl,
+  pressDialogButton,
+  renderApp,
+} from '../../../test/render-app';
 import { addChecklist, addDeadline, addGoal, addHabit, addProject } from '../../../test/test-records';
 import { findChecklist } from '../../core/checklists/checklist-repository';
 import { listHabits } from '../../core/habits/habit-repository';
@@ -33,7 +41,10 @@ describe('forms', () => {
     expect(await app.read(listHabits)).toMatchObject([{ title: 'Pray' }]);
   });
 
-  test.each([['Keep editing', 1], ['Discard', 0]])('answering "%s" to Cancel leaves %d form open', async (answer, formCount) => {
+  test.each([
+    ['Keep editing', 1],
+    ['Discard', 0],
+  ])('answering "%s" to Cancel leaves %d form open', async (answer, formCount) => {
     const app = await createTestApp();
     await renderApp(app, '/habits/form');
     await enterText('Title', 'Pray');
@@ -89,7 +100,9 @@ describe('habits', () => {
     fireEvent.press(template);
     await flushUpdates();
 
-    expect(await app.read(listHabits)).toMatchObject([{ title: 'Morning prayer', autoCheckTrigger: 'prayer' }]);
+    expect(await app.read(listHabits)).toMatchObject([
+      { title: 'Morning prayer', autoCheckTrigger: 'prayer' },
+    ]);
   });
 
   test('requires at least one weekday', async () => {
@@ -128,7 +141,10 @@ describe('habits', () => {
 
   test('joins two streaks when the days between are marked as rest', async () => {
     const app = await createTestApp({ now: '2027-01-12T09:00:00-05:00' });
-    await renderApp(app, `/habits/${await addHabit(app, { checkDates: ['2027-01-07', '2027-01-08', '2027-01-12'] })}`);
+    await renderApp(
+      app,
+      `/habits/${await addHabit(app, { checkDates: ['2027-01-07', '2027-01-08', '2027-01-12'] })}`,
+    );
     await pressButton('Mark rest days');
     await pickDateTime('First day', '2027-01-09');
     await pickDateTime('Last day', '2027-01-11');
@@ -149,7 +165,11 @@ describe('checklists', () => {
     await enterText('Item 2', 'Middle');
     await pressButton('Save');
 
-    expect((await app.read(findChecklist, id)).items.map(({ text }) => text)).toEqual(['First', 'Middle', 'Last']);
+    expect((await app.read(findChecklist, id)).items.map(({ text }) => text)).toEqual([
+      'First',
+      'Middle',
+      'Last',
+    ]);
   });
 
   test('moves an item with its tick by accessibility action', async () => {
@@ -157,10 +177,15 @@ describe('checklists', () => {
     const id = await addChecklist(app, { doneTexts: ['Read'], openTexts: ['Pray'] });
     await renderApp(app, `/checklists/form?id=${id}`);
 
-    fireEvent(await screen.findByLabelText('Reorder Read'), 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } });
+    fireEvent(await screen.findByLabelText('Reorder Read'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    });
     await pressButton('Save');
 
-    expect((await app.read(findChecklist, id)).items).toMatchObject([{ text: 'Pray', isDone: false }, { text: 'Read', isDone: true }]);
+    expect((await app.read(findChecklist, id)).items).toMatchObject([
+      { text: 'Pray', isDone: false },
+      { text: 'Read', isDone: true },
+    ]);
   });
 
   test('shows the last reset time', async () => {
@@ -188,7 +213,8 @@ describe('projects', () => {
   async function renderProjectWithItems() {
     const app = await createTestApp();
     const projectId = await addProject(app, { name: 'Church' });
-    for (const addItem of [addGoal, addHabit, addChecklist, addDeadline]) await addItem(app, { title: 'Project item', projectId });
+    for (const addItem of [addGoal, addHabit, addChecklist, addDeadline])
+      await addItem(app, { title: 'Project item', projectId });
     await renderApp(app, '/plan?segment=projects');
     return app;
   }
@@ -207,7 +233,10 @@ describe('projects', () => {
     expect(await screen.findAllByText('Project item')).toHaveLength(4);
   });
 
-  test.each([['Keep the items', [{ projectId: null }]], ['Delete the items too', []]])('deleting with "%s" leaves %j of each kind', async (answer, expected) => {
+  test.each([
+    ['Keep the items', [{ projectId: null }]],
+    ['Delete the items too', []],
+  ])('deleting with "%s" leaves %j of each kind', async (answer, expected) => {
     const app = await renderProjectWithItems();
     await pressButton('Church');
     await pressButton('More');
@@ -216,7 +245,9 @@ describe('projects', () => {
     await pressDialogButton(app, answer);
 
     for (const table of ['goal', 'habit', 'checklist', 'deadline']) {
-      expect(await app.read((connection) => connection.selectFrom(table).select('projectId').execute())).toEqual(expected);
+      expect(
+        await app.read((connection) => connection.selectFrom(table).select('projectId').execute()),
+      ).toEqual(expected);
     }
   });
 });

@@ -20,17 +20,44 @@ export function AnswerFormScreen(): ReactNode {
 
 function AnswerForm({ request: { id, answeredOn, answerNote } }: { request: PrayerRequest }): ReactNode {
   const today = useToday();
-  const form = useForm({ resolver: zodResolver(createAnswerSchema(today)), defaultValues: { answeredOn: answeredOn ?? today, answerNote } });
+  const form = useForm({
+    resolver: zodResolver(createAnswerSchema(today)),
+    defaultValues: { answeredOn: answeredOn ?? today, answerNote },
+  });
   return (
-    <FormScreen isPrivate title="Answered" form={form} save={(connection, values) => answerPrayerRequest(connection, { ...values, id })}>
-      <FormTextField control={form.control} name="answerNote" label="How was it answered?" placeholder="A few words to look back on" variant="excerpt" multiline autoFocus={answeredOn === null} />
+    <FormScreen
+      isPrivate
+      title="Answered"
+      form={form}
+      save={(connection, values) => answerPrayerRequest(connection, { ...values, id })}
+    >
+      <FormTextField
+        control={form.control}
+        name="answerNote"
+        label="How was it answered?"
+        placeholder="A few words to look back on"
+        variant="excerpt"
+        multiline
+        autoFocus={answeredOn === null}
+      />
       <Controller
         control={form.control}
         name="answeredOn"
         render={({ field, fieldState }) => (
           <Field label="When" error={fieldState.error?.message}>
             <CardList>
-              <ListRow icon={CalendarDays} title="Date" accessory={<DateTimeInput mode="date" label="Answered on" value={field.value} onChange={field.onChange} />} />
+              <ListRow
+                icon={CalendarDays}
+                title="Date"
+                accessory={
+                  <DateTimeInput
+                    mode="date"
+                    label="Answered on"
+                    value={field.value}
+                    onChange={field.onChange}
+                  />
+                }
+              />
             </CardList>
           </Field>
         )}

@@ -4,14 +4,18 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
-
 import { DetailScreen } from '../../components/detail-screen';
 import { ItemActions } from '../../components/item-actions';
 import { ItemCaption } from '../../components/item-caption';
 import { JournalGate } from '../../components/journal-gate';
 import { AnswerDate } from '../../components/prayer-card';
 import { useDeleteAction } from '../../components/use-menu-actions';
-import { countPrayedDays, deletePrayerRequest, type PrayerRequest, reopenPrayerRequest } from '../../core/prayers/prayer-repository';
+import {
+  countPrayedDays,
+  deletePrayerRequest,
+  type PrayerRequest,
+  reopenPrayerRequest,
+} from '../../core/prayers/prayer-repository';
 import { useToday } from '../../hooks/use-current-time';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -26,7 +30,11 @@ import { spacing } from '../../ui/tokens';
 import { PrayerRoute } from './prayer-route';
 
 export function PrayerDetailScreen(): ReactNode {
-  return <JournalGate><PrayerRoute>{(request) => <PrayerDetail request={request} />}</PrayerRoute></JournalGate>;
+  return (
+    <JournalGate>
+      <PrayerRoute>{(request) => <PrayerDetail request={request} />}</PrayerRoute>
+    </JournalGate>
+  );
 }
 
 function PrayerDetail({ request }: { request: PrayerRequest }): ReactNode {
@@ -34,7 +42,8 @@ function PrayerDetail({ request }: { request: PrayerRequest }): ReactNode {
   const today = useToday();
   const { formatCount, formatMonthDay } = useFormatter();
   const weekdaysLabel = useWeekdaysLabel(request.weekdays);
-  const prayedDayCount = useDatabaseQuery(['prayedDayCount', id], (connection) => countPrayedDays(connection, id)) ?? 0;
+  const prayedDayCount =
+    useDatabaseQuery(['prayedDayCount', id], (connection) => countPrayedDays(connection, id)) ?? 0;
   const { mutate: reopenRequest } = useDatabaseMutation(reopenPrayerRequest);
   const deleteAction = useDeleteAction(request, deletePrayerRequest);
   const openAnswerForm = (): void => router.navigate({ pathname: '/prayers/answer', params: { id } });
@@ -46,15 +55,28 @@ function PrayerDetail({ request }: { request: PrayerRequest }): ReactNode {
   return (
     <DetailScreen
       title={title}
-      subtitle={<ItemCaption variant="label" parts={[answeredOn === null && weekdaysLabel]} projectId={projectId} />}
+      subtitle={
+        <ItemCaption variant="label" parts={[answeredOn === null && weekdaysLabel]} projectId={projectId} />
+      }
       description={details}
-      actions={<ItemActions editPath={`/prayers/edit?id=${encodeURIComponent(id)}`} menuActions={answeredOn ? [...answerActions, deleteAction] : [deleteAction]} />}
-      footer={answeredOn === null && <Button icon={Sparkles} label="Mark as answered" onPress={openAnswerForm} />}
+      actions={
+        <ItemActions
+          editPath={`/prayers/edit?id=${encodeURIComponent(id)}`}
+          menuActions={answeredOn ? [...answerActions, deleteAction] : [deleteAction]}
+        />
+      }
+      footer={
+        answeredOn === null && <Button icon={Sparkles} label="Mark as answered" onPress={openAnswerForm} />
+      }
     >
       {answeredOn !== null && (
         <Card tone="accentContainer" style={{ gap: spacing.sm }}>
           <AnswerDate date={answeredOn} />
-          {answerNote !== '' && <Text variant="prose" selectable style={{ fontStyle: 'italic' }}>{answerNote}</Text>}
+          {answerNote !== '' && (
+            <Text variant="prose" selectable style={{ fontStyle: 'italic' }}>
+              {answerNote}
+            </Text>
+          )}
         </Card>
       )}
       <CardList>

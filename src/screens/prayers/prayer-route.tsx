@@ -6,5 +6,13 @@ import { useToday } from '../../hooks/use-current-time';
 
 export function PrayerRoute({ children }: { children: (request: PrayerRequest) => ReactNode }): ReactNode {
   const today = useToday();
-  return <ItemRoute noun="request" queryKey={[today]} find={(connection, id) => findPrayerRequest(connection, id, today)}>{children}</ItemRoute>;
+  return (
+    <ItemRoute
+      noun="request"
+      queryKey={[today]}
+      find={(connection, id) => findPrayerRequest(connection, id, today)}
+    >
+      {children}
+    </ItemRoute>
+  );
 }

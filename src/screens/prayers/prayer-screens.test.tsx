@@ -22,7 +22,9 @@ test('lists a Friday request under other days on a Tuesday', async () => {
 
   await renderApp(app, '/journal?segment=prayers');
 
-  expect(await screen.findByRole('heading', { name: /^(Today|Other days)$/ })).toHaveTextContent('Other days');
+  expect(await screen.findByRole('heading', { name: /^(Today|Other days)$/ })).toHaveTextContent(
+    'Other days',
+  );
 });
 
 test('lists a request in its project', async () => {
@@ -61,7 +63,9 @@ describe('a request added on 3 February and answered on 9 May', () => {
 
     await pressControl('radio', 'Answered');
 
-    expect(await screen.findByRole('button', { name: 'Work for Tom' })).toHaveTextContent(/Answered May 9.*He starts on Monday\.First asked February 3/);
+    expect(await screen.findByRole('button', { name: 'Work for Tom' })).toHaveTextContent(
+      /Answered May 9.*He starts on Monday\.First asked February 3/,
+    );
   });
 
   test('can return to the daily list', async () => {

@@ -23,7 +23,7 @@ export function useProjectSections(projectId: string): {
 } {
   const today = useToday();
   const { isLocked, unlock } = useJournalLock();
-const filter = { projectId };
+  const filter = { projectId };
   const { items: deadlines, loadMore } = usePagedQuery(['projectDeadlines', projectId], (connection, limit) =>
     listDeadlines(connection, limit, filter),
   );
@@ -32,7 +32,8 @@ const filter = { projectId };
     async (connection) => ({
       goals: await listGoals(connection, filter),
       habits: await listHabitSummaries(connection, today, WEEK_STRIP_DAY_COUNT, filter),
-      checklists: await listChecklists(connection, filter), requests: await listPrayerRequests(connection, today, filter),
+      checklists: await listChecklists(connection, filter),
+      requests: await listPrayerRequests(connection, today, filter),
     }),
     { keepsPreviousData: true },
   );
@@ -55,9 +56,23 @@ const filter = { projectId };
         rows: items.checklists.map((checklist) => <ChecklistCard key={checklist.id} checklist={checklist} />),
       },
       isLocked && items.requests.length > 0
-? { key: 'Prayer list', rows: [<ListRow key="locked" icon={Lock} title="Unlock to see the requests" onPress={() => unlock()} />] }
-: { key: 'Prayer list', hasSeparateCards: true, rows: items.requests.map((request) => <PrayerCard key={request.id} request={request} />) },
-{
+        ? {
+            key: 'Prayer list',
+            rows: [
+              <ListRow
+                key="locked"
+                icon={Lock}
+                title="Unlock to see the requests"
+                onPress={() => unlock()}
+              />,
+            ],
+          }
+        : {
+            key: 'Prayer list',
+            hasSeparateCards: true,
+            rows: items.requests.map((request) => <PrayerCard key={request.id} request={request} />),
+          },
+      {
         key: 'Deadlines',
         rows: deadlines.map((deadline) => <DeadlineRow key={deadline.id} deadline={deadline} />),
       },

@@ -22,12 +22,33 @@ const DIVISIONS = [...groupBy(BOOKS, ({ division }) => division)];
 const DEFAULT_VALUES: CustomPlanFormValues = { title: '', dayCount: '', books: [] };
 
 export function CustomPlanFormScreen(): ReactNode {
-  const form = useForm({ resolver: zodResolver(createCustomPlanSchema(useFormatter())), defaultValues: DEFAULT_VALUES });
+  const form = useForm({
+    resolver: zodResolver(createCustomPlanSchema(useFormatter())),
+    defaultValues: DEFAULT_VALUES,
+  });
   return (
-    <FormScreen title="Your own plan" saveLabel="Start" form={form} save={startReadingPlan} onSaved={openStartedPlan}>
+    <FormScreen
+      title="Your own plan"
+      saveLabel="Start"
+      form={form}
+      save={startReadingPlan}
+      onSaved={openStartedPlan}
+    >
       <FormTextField control={form.control} name="title" label="Title" placeholder="Optional" />
-      <FormTextField control={form.control} name="dayCount" label="Number of days" placeholder="30" inputMode="numeric" />
-      <Controller control={form.control} name="books" render={({ field, fieldState }) => <BooksField books={field.value} error={fieldState.error?.message} onChange={field.onChange} />} />
+      <FormTextField
+        control={form.control}
+        name="dayCount"
+        label="Number of days"
+        placeholder="30"
+        inputMode="numeric"
+      />
+      <Controller
+        control={form.control}
+        name="books"
+        render={({ field, fieldState }) => (
+          <BooksField books={field.value} error={fieldState.error?.message} onChange={field.onChange} />
+        )}
+      />
     </FormScreen>
   );
 }
@@ -42,22 +63,45 @@ function BooksField({ books, error, onChange }: BooksFieldProps): ReactNode {
   const { formatCount } = useFormatter();
 
   function setBooksChosen(changedBooks: number[], isChosen: boolean): void {
-    onChange(BOOKS.map(({ number }) => number).filter((book) => (changedBooks.includes(book) ? isChosen : books.includes(book))));
+    onChange(
+      BOOKS.map(({ number }) => number).filter((book) =>
+        changedBooks.includes(book) ? isChosen : books.includes(book),
+      ),
+    );
   }
 
   return (
     <View>
-      <Field label="Books" error={error} hint={`${formatCount(listChapterIds(books).length, 'chapter')} chosen`} />
+      <Field
+        label="Books"
+        error={error}
+        hint={`${formatCount(listChapterIds(books).length, 'chapter')} chosen`}
+      />
       {DIVISIONS.map(([division, divisionBooks]) => {
         const numbers = divisionBooks.map(({ number }) => number);
         const areAllChosen = numbers.every((book) => books.includes(book));
         const label = areAllChosen ? 'Clear' : 'Choose all';
         return (
           <View key={division} style={styles.division}>
-            <SectionHeader title={division} action={{ label, accessibilityLabel: `${label}: ${division}`, onPress: () => setBooksChosen(numbers, !areAllChosen) }} />
+            <SectionHeader
+              title={division}
+              action={{
+                label,
+                accessibilityLabel: `${label}: ${division}`,
+                onPress: () => setBooksChosen(numbers, !areAllChosen),
+              }}
+            />
             <Row wrap style={styles.books}>
               {divisionBooks.map(({ number, name }) => (
-                <Button key={number} role="checkbox" aria-checked={books.includes(number)} size="small" variant={books.includes(number) ? 'primary' : 'muted'} label={name} onPress={() => setBooksChosen([number], !books.includes(number))} />
+                <Button
+                  key={number}
+                  role="checkbox"
+                  aria-checked={books.includes(number)}
+                  size="small"
+                  variant={books.includes(number) ? 'primary' : 'muted'}
+                  label={name}
+                  onPress={() => setBooksChosen([number], !books.includes(number))}
+                />
               ))}
             </Row>
           </View>

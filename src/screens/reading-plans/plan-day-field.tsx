@@ -30,7 +30,9 @@ export function PlanDayField({ days, ...props }: PlanDayFieldProps): ReactNode {
       {day !== undefined && (
         <Field label="Next readings">
           <CardList>
-            {days.slice(day - 1, day - 1 + PREVIEW_DAY_COUNT).map((chapterIds, index) => <ListRow key={index} title={formatChapters(chapterIds)} value={`Day ${day + index}`} />)}
+            {days.slice(day - 1, day - 1 + PREVIEW_DAY_COUNT).map((chapterIds, index) => (
+              <ListRow key={index} title={formatChapters(chapterIds)} value={`Day ${day + index}`} />
+            ))}
           </CardList>
         </Field>
       )}

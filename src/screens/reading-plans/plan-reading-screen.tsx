@@ -24,9 +24,24 @@ function PlanReading({ plan }: { plan: PlanWithDays }): ReactNode {
   if (!planDay) return <NotFoundScreen title="This plan has no such day." />;
   return (
     <Screen>
-      <BackBar actions={<Text variant="overline" color="textSecondary" isCompact>Day {planDay.day} of {plan.dayCount}</Text>} />
-      <Column fill><PlanDayReader planDays={[planDay]} /></Column>
-      <Column style={screenStyles.footer}><CompletionButton isDone={planDay.readOn !== null} openLabel="Mark as read" doneLabel="Read" onChange={(isRead) => saveRead({ planDay, isRead }, { onSuccess: () => isRead && goBack() })} />
-    </Column></Screen>
+      <BackBar
+        actions={
+          <Text variant="overline" color="textSecondary" isCompact>
+            Day {planDay.day} of {plan.dayCount}
+          </Text>
+        }
+      />
+      <Column fill>
+        <PlanDayReader planDays={[planDay]} />
+      </Column>
+      <Column style={screenStyles.footer}>
+        <CompletionButton
+          isDone={planDay.readOn !== null}
+          openLabel="Mark as read"
+          doneLabel="Read"
+          onChange={(isRead) => saveRead({ planDay, isRead }, { onSuccess: () => isRead && goBack() })}
+        />
+      </Column>
+    </Screen>
   );
 }

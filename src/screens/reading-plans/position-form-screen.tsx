@@ -15,10 +15,21 @@ export function PositionFormScreen(): ReactNode {
 
 function PositionForm({ plan }: { plan: PlanWithDays }): ReactNode {
   const formatter = useFormatter();
-  const form = useForm({ resolver: zodResolver(createPlanDaySchema(formatter, plan.dayCount)), defaultValues: { day: String(plan.nextDay?.day ?? plan.dayCount) } });
+  const form = useForm({
+    resolver: zodResolver(createPlanDaySchema(formatter, plan.dayCount)),
+    defaultValues: { day: String(plan.nextDay?.day ?? plan.dayCount) },
+  });
   return (
-    <FormScreen title="Change your place" form={form} save={(connection, { day }, context) => setPlanPosition(connection, { planId: plan.id, day }, context)}>
-      <PlanDayField label="Continue from day" hint="Earlier days count as read. This day and later ones become unread." days={plan.days.map(({ chapterIds }) => chapterIds)} />
+    <FormScreen
+      title="Change your place"
+      form={form}
+      save={(connection, { day }, context) => setPlanPosition(connection, { planId: plan.id, day }, context)}
+    >
+      <PlanDayField
+        label="Continue from day"
+        hint="Earlier days count as read. This day and later ones become unread."
+        days={plan.days.map(({ chapterIds }) => chapterIds)}
+      />
     </FormScreen>
   );
 }

@@ -12,7 +12,12 @@ import { ItemActions, type MenuAction } from '../../components/item-actions';
 import { goBack } from '../../components/navigation';
 import { ReadingPlanCard } from '../../components/reading-plan-card';
 import { getPlanDayPath } from '../../core/links/routes';
-import { deleteReadingPlan, type PlanDay, type ReadingPlan, restartReadingPlan } from '../../core/reading/reading-plan-repository';
+import {
+  deleteReadingPlan,
+  type PlanDay,
+  type ReadingPlan,
+  restartReadingPlan,
+} from '../../core/reading/reading-plan-repository';
 import { setPlanDayRead } from '../../core/reading/reading-progress';
 import { formatChapters } from '../../core/reading/reading-schedule';
 import { useConfirmation } from '../../hooks/use-confirmation';
@@ -40,16 +45,40 @@ function ReadingPlanDetail({ plan }: { plan: PlanWithDays }): ReactNode {
   const [maxHiddenDayCount, setMaxHiddenDayCount] = useState(hideableDayCount);
   const hiddenDayCount = Math.min(maxHiddenDayCount, hideableDayCount);
 
-  const rows = plan.days.slice(hiddenDayCount).map((planDay) => <PlanDayRow key={planDay.day} planDay={planDay} />);
-  if (hiddenDayCount > 0) rows.unshift(<ListRow key="earlier" icon={ChevronsUp} title={`Show ${formatCount(hiddenDayCount, 'earlier day')}`} trailing={null} onPress={() => setMaxHiddenDayCount(0)} />);
+  const rows = plan.days
+    .slice(hiddenDayCount)
+    .map((planDay) => <PlanDayRow key={planDay.day} planDay={planDay} />);
+  if (hiddenDayCount > 0)
+    rows.unshift(
+      <ListRow
+        key="earlier"
+        icon={ChevronsUp}
+        title={`Show ${formatCount(hiddenDayCount, 'earlier day')}`}
+        trailing={null}
+        onPress={() => setMaxHiddenDayCount(0)}
+      />,
+    );
 
   return (
     <Screen>
       <BackBar actions={<ItemActions menuActions={menuActions} />} />
       <SectionedList
-        ListHeaderComponent={<Column gap="lg"><ScreenTitle title={plan.title} /><ReadingPlanCard plan={plan} isOnDetailScreen /></Column>}
+        ListHeaderComponent={
+          <Column gap="lg">
+            <ScreenTitle title={plan.title} />
+            <ReadingPlanCard plan={plan} isOnDetailScreen />
+          </Column>
+        }
         ListHeaderComponentStyle={screenStyles.listHeader}
-        sections={[{ key: 'days', header: <SectionHeader title="Readings" detail={`${plan.readDayCount} of ${plan.dayCount} read`} />, rows }]}
+        sections={[
+          {
+            key: 'days',
+            header: (
+              <SectionHeader title="Readings" detail={`${plan.readDayCount} of ${plan.dayCount} read`} />
+            ),
+            rows,
+          },
+        ]}
       />
     </Screen>
   );
@@ -61,7 +90,11 @@ const PlanDayRow = memo(function PlanDayRow({ planDay }: { planDay: PlanDay }): 
     <CheckRow
       title={formatChapters(planDay.chapterIds)}
       isChecked={planDay.readOn !== null}
-      trailing={<Text variant="caption" color="textSecondary" isCompact>Day {planDay.day}</Text>}
+      trailing={
+        <Text variant="caption" color="textSecondary" isCompact>
+          Day {planDay.day}
+        </Text>
+      }
       onChange={(isRead) => saveRead({ planDay, isRead })}
       onOpen={() => router.push(getPlanDayPath(planDay))}
     />
@@ -85,7 +118,11 @@ function usePlanActions({ id, title }: ReadingPlan): MenuAction[] {
   }
 
   return [
-    { title: 'Change your place', icon: MapPin, onPress: () => router.navigate({ pathname: '/reading-plans/position-form', params: { id } }) },
+    {
+      title: 'Change your place',
+      icon: MapPin,
+      onPress: () => router.navigate({ pathname: '/reading-plans/position-form', params: { id } }),
+    },
     { title: 'Restart from day 1', icon: RotateCcw, onPress: confirmAndRestart },
     { title: 'Stop this plan', icon: CircleStop, isDestructive: true, onPress: confirmAndStop },
   ];

@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { ItemRoute } from '../../components/item-route';
-import { findReadingPlan, listPlanDays, type PlanDay, type ReadingPlan } from '../../core/reading/reading-plan-repository';
+import {
+  findReadingPlan,
+  listPlanDays,
+  type PlanDay,
+  type ReadingPlan,
+} from '../../core/reading/reading-plan-repository';
 import type { Connection } from '../../db/database';
 
 export type PlanWithDays = ReadingPlan & { days: PlanDay[] };
@@ -12,5 +17,9 @@ async function findPlanWithDays(connection: Connection, planId: string): Promise
 }
 
 export function ReadingPlanRoute({ children }: { children: (plan: PlanWithDays) => ReactNode }): ReactNode {
-  return <ItemRoute noun="plan" find={findPlanWithDays}>{children}</ItemRoute>;
+  return (
+    <ItemRoute noun="plan" find={findPlanWithDays}>
+      {children}
+    </ItemRoute>
+  );
 }

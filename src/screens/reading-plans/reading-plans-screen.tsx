@@ -14,7 +14,11 @@ import { CardList } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { ListRow } from '../../ui/list-row';
 
-const TEMPLATE_GROUPS = [...groupBy(READING_PLAN_TEMPLATES, ({ dayCount }) => (dayCount > 21 ? 'A season or a year' : 'One to three weeks'))];
+const TEMPLATE_GROUPS = [
+  ...groupBy(READING_PLAN_TEMPLATES, ({ dayCount }) =>
+    dayCount > 21 ? 'A season or a year' : 'One to three weeks',
+  ),
+];
 
 export function ReadingPlansScreen(): ReactNode {
   const { formatDate } = useFormatter();
@@ -26,26 +30,48 @@ export function ReadingPlansScreen(): ReactNode {
 
   function openTemplate(templateId: string): void {
     const activePlan = activePlans.find((plan) => plan.templateId === templateId);
-    router.navigate(activePlan ? getItemPath('reading-plans', activePlan.id) : `/reading-plans/form?template=${templateId}`);
+    router.navigate(
+      activePlan ? getItemPath('reading-plans', activePlan.id) : `/reading-plans/form?template=${templateId}`,
+    );
   }
 
   return (
     <DetailScreen title="Reading plans" subtitle="Read at your own pace. A plan waits for you.">
-      {activePlans.map((plan) => <ReadingPlanCard key={plan.id} plan={plan} />)}
+      {activePlans.map((plan) => (
+        <ReadingPlanCard key={plan.id} plan={plan} />
+      ))}
       <CardList>
-        <ListRow icon={Plus} title="Make your own plan" onPress={() => router.navigate('/reading-plans/custom-form')} />
+        <ListRow
+          icon={Plus}
+          title="Make your own plan"
+          onPress={() => router.navigate('/reading-plans/custom-form')}
+        />
       </CardList>
       {TEMPLATE_GROUPS.map(([label, templates]) => (
         <Field key={label} label={label}>
           <CardList>
-            {templates.map(({ id, title, description, dayCount }) => <ListRow key={id} title={title} subtitle={`${dayCount} days · ${description}`} onPress={() => openTemplate(id)} />)}
+            {templates.map(({ id, title, description, dayCount }) => (
+              <ListRow
+                key={id}
+                title={title}
+                subtitle={`${dayCount} days · ${description}`}
+                onPress={() => openTemplate(id)}
+              />
+            ))}
           </CardList>
         </Field>
       ))}
       {finishedPlans.length > 0 && (
         <Field label="Finished">
           <CardList>
-            {finishedPlans.map(({ id, title, lastReadOn }) => <ListRow key={id} title={title} value={lastReadOn ? formatDate(lastReadOn, 'monthYear') : undefined} onPress={() => router.push(getItemPath('reading-plans', id))} />)}
+            {finishedPlans.map(({ id, title, lastReadOn }) => (
+              <ListRow
+                key={id}
+                title={title}
+                value={lastReadOn ? formatDate(lastReadOn, 'monthYear') : undefined}
+                onPress={() => router.push(getItemPath('reading-plans', id))}
+              />
+            ))}
           </CardList>
         </Field>
       )}

@@ -8,7 +8,10 @@ import { setChapterRead } from '../../core/reading/reading-progress';
 
 async function renderPlanAtDay2() {
   const app = await createTestApp({ translationId: 'web' });
-  await renderApp(app, `/reading-plans/${await addReadingPlan(app, { days: [[43_002], [43_003], [43_004]], startDay: 2 })}`);
+  await renderApp(
+    app,
+    `/reading-plans/${await addReadingPlan(app, { days: [[43_002], [43_003], [43_004]], startDay: 2 })}`,
+  );
   return app;
 }
 
@@ -42,7 +45,9 @@ test('explains that Jude cannot fill 10 days', async () => {
 
   await pressButton('Start');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Your choice has only 1 chapter. Choose at most 1 day, or add more books.');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Your choice has only 1 chapter. Choose at most 1 day, or add more books.',
+  );
 });
 
 test('starts a plan of chosen books', async () => {
@@ -53,7 +58,9 @@ test('starts a plan of chosen books', async () => {
 
   await pressButton('Start');
 
-  expect(await app.read(listReadingPlans)).toMatchObject([{ title: 'Ruth', dayCount: 2, nextDay: { chapterIds: [8_001, 8_002] } }]);
+  expect(await app.read(listReadingPlans)).toMatchObject([
+    { title: 'Ruth', dayCount: 2, nextDay: { chapterIds: [8_001, 8_002] } },
+  ]);
 });
 
 test('offers the next unread day after three weeks away', async () => {

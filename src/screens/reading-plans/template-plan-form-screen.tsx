@@ -16,17 +16,36 @@ import { PlanDayField } from './plan-day-field';
 export function TemplatePlanFormScreen(): ReactNode {
   const params = useLocalSearchParams<{ template?: string }>();
   const template = READING_PLAN_TEMPLATES.find(({ id }) => id === params.template);
-  return template ? <TemplatePlanForm template={template} /> : <NotFoundScreen title="That plan doesn’t exist." />;
+  return template ? (
+    <TemplatePlanForm template={template} />
+  ) : (
+    <NotFoundScreen title="That plan doesn’t exist." />
+  );
 }
 
 function TemplatePlanForm({ template }: { template: ReadingPlanTemplate }): ReactNode {
   const formatter = useFormatter();
   const plan = useMemo(() => toNewPlan(template, 1), [template]);
-  const form = useForm({ resolver: zodResolver(createPlanDaySchema(formatter, template.dayCount)), defaultValues: { day: '1' } });
+  const form = useForm({
+    resolver: zodResolver(createPlanDaySchema(formatter, template.dayCount)),
+    defaultValues: { day: '1' },
+  });
   return (
-    <FormScreen title="New plan" saveLabel="Start" form={form} save={(connection, { day }, context) => startReadingPlan(connection, { ...plan, startDay: day }, context)} onSaved={openStartedPlan}>
+    <FormScreen
+      title="New plan"
+      saveLabel="Start"
+      form={form}
+      save={(connection, { day }, context) =>
+        startReadingPlan(connection, { ...plan, startDay: day }, context)
+      }
+      onSaved={openStartedPlan}
+    >
       <ScreenTitle title={template.title} subtitle={`${template.dayCount} days · ${template.description}`} />
-      <PlanDayField label="Start at day" hint="Already part of the way through? Earlier days count as read." days={plan.days} />
+      <PlanDayField
+        label="Start at day"
+        hint="Already part of the way through? Earlier days count as read."
+        days={plan.days}
+      />
     </FormScreen>
   );
 }

@@ -20,9 +20,19 @@ const TESTAMENT_RANGES: NamedBookRange[] = [
   { label: 'New Testament', firstBook: MATTHEW, lastBook: BOOKS.length },
 ];
 
-const BOOK_RANGES = BOOKS.map(({ name, number }): NamedBookRange => ({ label: name, firstBook: number, lastBook: number }));
+const BOOK_RANGES = BOOKS.map(({ name, number }): NamedBookRange => ({
+  label: name,
+  firstBook: number,
+  lastBook: number,
+}));
 
-export function BookRangePicker({ range, onChange }: { range: NamedBookRange; onChange: (range: NamedBookRange) => void }): ReactNode {
+export function BookRangePicker({
+  range,
+  onChange,
+}: {
+  range: NamedBookRange;
+  onChange: (range: NamedBookRange) => void;
+}): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
   const renderChips = (label: string, ranges: NamedBookRange[]): ReactNode => (
@@ -41,7 +51,15 @@ export function BookRangePicker({ range, onChange }: { range: NamedBookRange; on
 
   return (
     <>
-      <Button size="small" variant="text" label={range.label} aria-label={`Limit to: ${range.label}`} trailingIcon={ChevronDown} onPress={() => setIsOpen(true)} style={{ alignSelf: 'flex-start', paddingLeft: 4 }} />
+      <Button
+        size="small"
+        variant="text"
+        label={range.label}
+        aria-label={`Limit to: ${range.label}`}
+        trailingIcon={ChevronDown}
+        onPress={() => setIsOpen(true)}
+        style={{ alignSelf: 'flex-start', paddingLeft: 4 }}
+      />
       {isOpen && (
         <Sheet title="Limit to" onClose={() => setIsOpen(false)}>
           {renderChips('Testament', TESTAMENT_RANGES)}

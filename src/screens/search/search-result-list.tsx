@@ -27,26 +27,52 @@ export const SearchResultList = memo(function SearchResultList(props: SearchResu
   const nextRequest = { ...props, limit: props.scope === 'all' ? OVERVIEW_ROW_COUNT : pageLimit };
   const jumps = useReferenceJumps(props.query);
   const items = useDatabaseQuery(['searchableItems'], listSearchableItems);
-  const search = useDatabaseQuery(['search', nextRequest], async (connection) => ({ request: nextRequest, results: await searchTextGroups(connection, nextRequest) }), { keepsPreviousData: true });
+  const search = useDatabaseQuery(
+    ['search', nextRequest],
+    async (connection) => ({
+      request: nextRequest,
+      results: await searchTextGroups(connection, nextRequest),
+    }),
+    { keepsPreviousData: true },
+  );
 
   if (!search || !items || !jumps) return null;
   const { query, scope, bookRange, limit } = search.request;
-  const { entries, prayers, ...publicResults } = { ...search.results, ...searchItemGroups(items, search.request) };
-  const sections = buildSearchSections(isLocked ? publicResults : { ...publicResults, entries, prayers }, scope, formatter);
-  const showsLockBanner = isLocked && scope === 'journal'; const hasHeader = showsLockBanner || jumps.length > 0;
+  const { entries, prayers, ...publicResults } = {
+    ...search.results,
+    ...searchItemGroups(items, search.request),
+  };
+  const sections = buildSearchSections(
+    isLocked ? publicResults : { ...publicResults, entries, prayers },
+    scope,
+    formatter,
+  );
+  const showsLockBanner = isLocked && scope === 'journal';
+  const hasHeader = showsLockBanner || jumps.length > 0;
 
   return (
     <SectionedList
       // A new search starts at the top.
       key={`${query}:${scope}:${bookRange.firstBook}:${bookRange.lastBook}`}
       sections={sections}
-      onEndReached={() => limit === pageLimit && sections.some(({ rows }) => rows.length === limit) && raiseLimit()}
+      onEndReached={() =>
+        limit === pageLimit && sections.some(({ rows }) => rows.length === limit) && raiseLimit()
+      }
       emptyState={!hasHeader && <NoResults query={query} />}
-ListHeaderComponent={<Column gap="md" style={hasHeader && screenStyles.listHeader}>
-                {showsLockBanner && <Banner icon={Lock} message="Your journal is locked." action={{ label: 'Unlock to search it', onPress: () => unlock() }} />}
-                {jumps.map((passage) => <PassageCard key={passage.label} passage={{ ...passage, label: `Go to ${passage.label}` }} />)}
-              </Column>
-            }
+      ListHeaderComponent={
+        <Column gap="md" style={hasHeader && screenStyles.listHeader}>
+          {showsLockBanner && (
+            <Banner
+              icon={Lock}
+              message="Your journal is locked."
+              action={{ label: 'Unlock to search it', onPress: () => unlock() }}
+            />
+          )}
+          {jumps.map((passage) => (
+            <PassageCard key={passage.label} passage={{ ...passage, label: `Go to ${passage.label}` }} />
+          ))}
+        </Column>
+      }
     />
   );
 });
@@ -56,7 +82,11 @@ function NoResults({ query }: { query: string }): ReactNode {
   return (
     <Column>
       {query === '' ? (
-        <EmptyState period="day" title="Find a verse, a prayer or a plan." message="Try “be still” or John 3:16." />
+        <EmptyState
+          period="day"
+          title="Find a verse, a prayer or a plan."
+          message="Try “be still” or John 3:16."
+        />
       ) : (
         <EmptyState period="evening" title="Nothing found." message="Try fewer or different words." />
       )}

@@ -18,7 +18,13 @@ export interface SearchResult {
   isWhole?: boolean;
 }
 
-export const SearchResultRow = memo(function SearchResultRow({ label, text, path, isWhole, terms }: SearchResult & { terms: SearchTerm[] }): ReactNode {
+export const SearchResultRow = memo(function SearchResultRow({
+  label,
+  text,
+  path,
+  isWhole,
+  terms,
+}: SearchResult & { terms: SearchTerm[] }): ReactNode {
   const colors = useColors();
   const parts = isWhole ? markMatches(text, terms) : buildSnippet(text, terms);
 
@@ -31,7 +37,15 @@ export const SearchResultRow = memo(function SearchResultRow({ label, text, path
     <Touchable onPress={openResult} style={styles.row}>
       <SourceLabel>{label}</SourceLabel>
       <Text variant="excerpt">
-        {parts.map((part, index) => (part.isMatch ? <InlineText key={index} style={{ backgroundColor: colors.yellowHighlight }}>{part.text}</InlineText> : part.text))}
+        {parts.map((part, index) =>
+          part.isMatch ? (
+            <InlineText key={index} style={{ backgroundColor: colors.yellowHighlight }}>
+              {part.text}
+            </InlineText>
+          ) : (
+            part.text
+          ),
+        )}
       </Text>
     </Touchable>
   );

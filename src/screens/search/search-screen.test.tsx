@@ -21,7 +21,13 @@ test('groups the results as the user types', async () => {
   await enterText('Search', 'sheph');
 
   await screen.findByText('Psalm 23:1');
-  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual(['Bible', 'Prayer list', 'Journal', 'Notes', 'Plan']);
+  expect(screen.getAllByRole('heading').map(({ props }) => props.children)).toEqual([
+    'Bible',
+    'Prayer list',
+    'Journal',
+    'Notes',
+    'Plan',
+  ]);
 });
 
 test.each([

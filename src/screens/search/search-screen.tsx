@@ -38,9 +38,25 @@ function Search({ initialQuery }: { initialQuery: string }): ReactNode {
 
   return (
     <Screen>
-      <TopBar actions={<Button size="small" variant="text" label="Cancel" onPress={goBack} style={{ paddingLeft: spacing.sm }} />}>
+      <TopBar
+        actions={
+          <Button
+            size="small"
+            variant="text"
+            label="Cancel"
+            onPress={goBack}
+            style={{ paddingLeft: spacing.sm }}
+          />
+        }
+      >
         <Column fill>
-          <SearchField label="Search" placeholder="Words or a reference" autoFocus={initialQuery === ''} value={text} onChangeText={setText} />
+          <SearchField
+            label="Search"
+            placeholder="Words or a reference"
+            autoFocus={initialQuery === ''}
+            value={text}
+            onChangeText={setText}
+          />
         </Column>
       </TopBar>
       <View style={[screenStyles.toolbar, { gap: 0 }]}>

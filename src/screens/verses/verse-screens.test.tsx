@@ -1,7 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../../test/create-test-app';
-import { closeApp, enterText, flushUpdates, pressButton, pressDialogButton, renderApp, setAppState } from '../../../test/render-app';
+import {
+  closeApp,
+  enterText,
+  flushUpdates,
+  pressButton,
+  pressDialogButton,
+  renderApp,
+  setAppState,
+} from '../../../test/render-app';
 import { importTranslation } from '../../core/bible/translation-import';
 import { setHighlights } from '../../core/verses/highlight-repository';
 import { findNote, saveNote } from '../../core/verses/note-repository';
@@ -128,10 +136,13 @@ describe('saved verses', () => {
 
   test('reorders pins by accessibility action', async () => {
     const app = await createTestApp({ translationId: 'web' });
-    for (const verseId of [1_001_001, 43_003_016]) await app.write(setVersePinned, { verseId, isPinned: true });
+    for (const verseId of [1_001_001, 43_003_016])
+      await app.write(setVersePinned, { verseId, isPinned: true });
     await renderApp(app, '/verses?segment=pins');
 
-    fireEvent(await screen.findByLabelText('Reorder Genesis 1:1'), 'accessibilityAction', { nativeEvent: { actionName: 'moveUp' } });
+    fireEvent(await screen.findByLabelText('Reorder Genesis 1:1'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveUp' },
+    });
     await flushUpdates();
 
     expect((await app.read(listPinnedVerses)).map(({ verseId }) => verseId)).toEqual([1_001_001, 43_003_016]);
