@@ -21,6 +21,7 @@ export async function createStagingTables(connection: Connection): Promise<void>
 /** SQLite decodes and parses `bookJson`, which Hermes would do far more slowly. Returns the verse count. */
 export async function stageBook(connection: Connection, bookJson: Uint8Array): Promise<number> {
   const { numAffectedRows } = await sql`
+    WITH records AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(CAST(${bookJson} AS TEXT)))
     INSERT INTO verse_text_staging (verse_id, display_id, text, layout)
     SELECT
       (value ->> 'book') * 1000000 + (value ->> 'chapter') * 1000 + (value ->> 'verse'),
@@ -29,7 +30,7 @@ export async function stageBook(connection: Connection, bookJson: Uint8Array): P
         + coalesce(value ->> 'displayVerse', value ->> 'verse'),
       value ->> 'text',
       value ->> 'layout'
-    FROM json_each(CAST(${bookJson} AS TEXT))
+    FROM records
   `.execute(connection);
   return Number(numAffectedRows);
 }
