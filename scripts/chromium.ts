@@ -1,7 +1,7 @@
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
-export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
+export const CHROMIUM_LAUNCH_OPTIONS = {
   executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
   args: [
     '--disable-gpu',
@@ -9,5 +9,4 @@ export const CHROMIUM_LAUNCH_OPTIONS: LaunchOptions = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
-  ],
-};
+  ], } satisfies LaunchOptions;

@@ -29,7 +29,7 @@ export async function closeApp() {
 }
 
 export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await flushUpdates();
 }
 

@@ -13,7 +13,11 @@ jest.mock(
 // expo-router's testing library installs this mock, which lacks `isWorkletFunction`.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 // The real sheet waits for native layout events before it opens or closes.
-jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('@gorhom/bottom-sheet/mock'));
+// The package's mock renders in place, so the portal of the real sheet is added to it.
+jest.mock('@gorhom/bottom-sheet', () => {
+  const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
+  return { ...jest.requireActual('@gorhom/bottom-sheet/mock'), BottomSheetModalProvider: PortalProvider, BottomSheetScrollView: Portal };
+});
 
 // Gives lists a phone-sized viewport. The package's own `jestSetup` refers to an export that it lacks.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -75,7 +75,7 @@ export function DailyVerseCard({ verse }: { verse: Verse }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.verseCard, overflow: 'hidden' },
-  body: { gap: spacing.md, paddingHorizontal: 22, paddingTop: spacing.xl, paddingBottom: 60 },
+  body: { gap: spacing.md, paddingHorizontal: 22, paddingTop: spacing.xl, paddingBottom: 66 },
   verseText: { fontSize: 21, lineHeight: 31 },
   footer: { paddingLeft: 22, paddingRight: spacing.sm },
   citation: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },

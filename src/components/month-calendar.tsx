@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../ui/use-announcement';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -53,14 +54,14 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactNode {
   const { formatDate, formatWeekday } = useFormatter();
   const weekStart = useSettings()?.weekStart;
-  const nextMonth = getStartOfMonth(month, 1);
+  const nextMonth = getStartOfMonth(month, 1); const title = formatDate(month, 'monthYear'); useAnnouncement(title);
 
   if (weekStart === undefined) return null;
   return (
     <Card style={styles.card}>
       <Row>
-        <Text variant="heading" role="heading" aria-live="polite" isCompact style={styles.title}>
-          {formatDate(month, 'monthYear')}
+        <Text variant="heading" role="heading" isCompact style={styles.title}>
+          {title}
         </Text>
         <IconButton
           icon={ChevronLeft}

@@ -26,7 +26,7 @@ export function useArchiveAction(
 
 /** `message` tells the user what is deleted with the item. */
 export function useDeleteAction(
-  { id, title }: { id: string; title: string },
+  { id, title }: { id: string; title?: string },
   deleteItem: (connection: Connection, id: string) => Promise<void>,
   message = 'This can’t be undone.',
 ): MenuAction {
@@ -34,7 +34,7 @@ export function useDeleteAction(
   const { mutate } = useDatabaseMutation(deleteItem, { onSuccess: () => showToast('Deleted') });
 
   async function confirmAndDelete(): Promise<void> {
-    if (!(await confirm({ title: `Delete “${title}”?`, message, confirmLabel: 'Delete' }))) return;
+    if (!(await confirm({ title: title ? `Delete “${title}”?` : 'Delete this?', message, confirmLabel: 'Delete' }))) return;
     // Leaving first keeps the not-found state from showing during the transition.
     goBack();
     mutate(id);

@@ -1,3 +1,5 @@
+import { useEffect, useRef } from 'react';
+
 import { useServices } from './use-services';
 
 export interface ConfirmationRequest {
@@ -10,12 +12,15 @@ export interface ConfirmationRequest {
 /** Returns a function that asks before a destructive action and resolves to the user's answer. */
 export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
   const { dialogs } = useServices();
+const isMountedRef = useRef(false);
+useEffect(() => { isMountedRef.current = true; return () => { isMountedRef.current = false; }; }, []);
   return async ({ confirmLabel, cancelLabel = 'Cancel', ...texts }) => {
     const choice = await dialogs.showDialog({
       ...texts,
       actions: [{ value: 'confirm', label: confirmLabel, isDestructive: true }],
       cancelLabel,
     });
-    return choice !== null;
+    // The system's alert stays open when the journal lock removes the screen under it.
+return choice !== null && isMountedRef.current;
   };
 }

@@ -1,5 +1,6 @@
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useAnnouncement } from './use-announcement';
+import type { ReactNode } from 'react';
+import {  StyleSheet } from 'react-native';
 
 import { Column } from './stack';
 import { Text } from './text';
@@ -14,9 +15,7 @@ export interface FieldProps {
 
 /** A control or a group of rows under an overline label, with its hint and error below. */
 export function Field({ label, hint, error, children }: FieldProps): ReactNode {
-  useEffect(() => {
-    if (error !== undefined) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   return (
     <Column gap="sm">

@@ -50,7 +50,7 @@ export const screenStyles = StyleSheet.create({
   /** The `contentContainerStyle` of a screen's list. */
   content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xxxl },
   /** Fixed content between the header and the body, such as a segmented control. */
-  toolbar: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md, gap: spacing.sm },
+  toolbar: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.md, gap: spacing.md },
   listHeader: { paddingBottom: spacing.md },
   /** The fixed main action under the body. */
   footer: { paddingHorizontal: sizes.screenMargin, paddingVertical: spacing.md },

@@ -1,3 +1,6 @@
+import { useIsFocused } from 'expo-router';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { SheetPresenceContext } from './sheet-provider';
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
@@ -6,7 +9,7 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,12 +30,12 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. A native modal covers it, so forms do not use it. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = use(NavigationContext); const isFocused = useIsFocused(); const setHasOpenSheet = use(SheetPresenceContext); const modalRef = useRef<BottomSheetModal>(null);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, []);
+  useEffect(() => { Keyboard.dismiss(); modalRef.current?.present(); setHasOpenSheet(true); return () => setHasOpenSheet(false); }, [setHasOpenSheet]);
+
+// A link can open another screen while the sheet is up.
+useEffect(() => { if (!isFocused) onClose(); }, [isFocused, onClose]);
 
   useAndroidBack(onClose);
 
@@ -68,7 +71,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
             </Text>
             <IconButton icon={X} label="Close" variant="plain" onPress={onClose} style={styles.closeButton} />
           </Row>
-          <Column gap="md">{children}</Column>
+          <Column gap="md"><NavigationContext value={navigation}>{children}</NavigationContext></Column>
         </Column>
       </BottomSheetScrollView>
     </BottomSheetModal>

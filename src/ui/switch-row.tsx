@@ -16,7 +16,7 @@ export function SwitchRow({ isOn, onChange, ...props }: SwitchRowProps): ReactNo
       {...props}
       trailing={
         <Switch
-          aria-label={props.title}
+          accessibilityLabel={props.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.outline, true: colors.primary }}

@@ -1,3 +1,4 @@
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -15,7 +16,7 @@ import { Touchable } from './touchable';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
 /** Clears the tab bar and a screen's fixed main action. */
-const BOTTOM_OFFSET = 84;
+const BOTTOM_OFFSET = 116;
 
 interface ToastAction {
   label: string;
@@ -45,7 +46,9 @@ const toastConfig: ToastConfig = {
 /** The root mounts one. A native modal covers it, so each modal screen mounts its own. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />;
+  // The library avoids the keyboard only on iOS.
+const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+return <Toast config={toastConfig} position="bottom" avoidKeyboard={false} bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET} />;
 }
 
 function ToastView({

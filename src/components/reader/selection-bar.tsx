@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../ui/use-announcement';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
@@ -24,14 +25,14 @@ interface SelectionBarProps {
 
 export function SelectionBar({ verses, annotations, onClose }: SelectionBarProps): ReactNode {
   const { hasText, copyVerses, shareVerses } = useVerseSharing(verses);
-  useAndroidBack(onClose);
+  const label = formatPassageLabel(verses.map(({ displayId }) => displayId)); useAnnouncement(label); useAndroidBack(onClose);
 
   return (
     <Card style={styles.bar}>
       <Row>
         <Column fill style={styles.texts}>
-          <Text variant="heading" numberOfLines={1} isCompact aria-live="polite">
-            {formatPassageLabel(verses.map(({ displayId }) => displayId))}
+          <Text variant="heading" numberOfLines={1} isCompact>
+            {label}
           </Text>
           <Text variant="caption" color="textSecondary" isCompact>
             Tap verses to add or remove them

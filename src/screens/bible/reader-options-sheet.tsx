@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../ui/use-announcement';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -35,7 +36,7 @@ export function ReaderOptionsSheet({
   const layouts = usePreference('readerLayouts');
   const showsWordsOfJesusInRed = usePreference('showsWordsOfJesusInRed');
   const layout = useReaderLayout(translationId);
-  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  const isScreenReaderEnabled = useIsScreenReaderEnabled(); useAnnouncement(`Text size ${fontSize}`);
 
   return (
     <Sheet title="Reader options" onClose={onClose}>
@@ -58,7 +59,7 @@ export function ReaderOptionsSheet({
                 disabled={fontSize <= MIN_FONT_SIZE}
                 onPress={() => updatePreferences({ readerFontSize: fontSize - FONT_SIZE_STEP })}
               />
-              <Text weight="medium" isCompact aria-live="polite">
+              <Text weight="medium" isCompact>
                 {fontSize}
               </Text>
               <IconButton

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../../test/create-test-app';
 import { advanceTime, pressButton, pressControl, renderApp, setAppState } from '../../../test/render-app';
@@ -31,6 +31,17 @@ test('opens the detail of a habit from its title', async () => {
   await pressButton('Pray');
 
   expect(await screen.findByLabelText('Best streak: 0')).toBeVisible();
+});
+
+test('opens one screen on a double tap', async () => {
+  await renderApp(await createTestApp());
+  const settingsButton = await screen.findByRole('button', { name: 'Settings' });
+
+  fireEvent.press(settingsButton);
+  fireEvent.press(settingsButton);
+  await pressButton('Back');
+
+  expect(screen.getByText('Verse of the day')).toBeVisible();
 });
 
 test('brings back a deadline that was marked as done with Undo', async () => {

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../../test/create-test-app';
-import { enterText, pressButton, renderApp, setAppState } from '../../../test/render-app';
+import { enterText, flushUpdates, pressButton, renderApp, setAppState } from '../../../test/render-app';
 import { addPrayerRequest, addReadingPlan } from '../../../test/test-records';
 import { getJournalText } from '../../core/journal/journal-repository';
 import { listReadChapterIds } from '../../core/reading/reading-progress';
@@ -39,6 +39,15 @@ test.each([
   await pressButton(label);
 
   expect(await app.read(listReadChapterIds)).toEqual(expected);
+});
+
+test('does not mark the reading on the second tap of a double tap on Continue', async () => {
+  const app = await openReadingStep();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Continue' }));
+  await flushUpdates();
+
+  expect(await app.read(listReadChapterIds)).toEqual([]);
 });
 
 test('continues from the reading to today’s requests', async () => {

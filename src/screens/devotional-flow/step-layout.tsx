@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '../../components/navigation';
@@ -12,6 +12,8 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { TopBar } from '../../ui/top-bar';
+
+const DOUBLE_TAP_MS = 400;
 
 export interface StepProps {
   flow: DevotionalFlow;
@@ -35,13 +37,19 @@ function formatPosition({ flow, stepIndex }: StepProps): string {
 
 export function StepLayout({ step, status, onContinue, children }: StepLayoutProps): ReactNode {
   const colors = useColors();
+// Each step has its buttons in the same position, so a double tap would also act on the next step.
+const [isReady, setIsReady] = useState(step.stepIndex === 0);
+useEffect(() => {
+  const timeout = setTimeout(() => setIsReady(true), DOUBLE_TAP_MS);
+  return () => clearTimeout(timeout);
+}, []);
   return (
     <>
       <TopBar
         actions={
           <View style={styles.status}>
             {status === undefined ? (
-              <Button size="small" variant="plain" label="Skip" onPress={step.onAdvance} />
+              <Button size="small" variant="plain" label="Skip" disabled={!isReady} onPress={step.onAdvance} />
             ) : (
               status
             )}
@@ -64,7 +72,7 @@ export function StepLayout({ step, status, onContinue, children }: StepLayoutPro
       <Column fill>{children}</Column>
       {onContinue && (
         <View style={screenStyles.footer}>
-          <Button label="Continue" onPress={onContinue} />
+          <Button label="Continue" disabled={!isReady} onPress={onContinue} />
         </View>
       )}
     </>

@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../ui/use-announcement';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -38,7 +39,7 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
   const diameter = Math.min(MAX_RING_DIAMETER, useWindowDimensions().width - WIDTH_BESIDE_RING);
   const { mutate: addProgress } = useDatabaseMutation(addGoalProgress, { onSuccess: playHaptic });
   const percent = calculateGoalPercent(goal);
-  const isCompleted = percent === 100;
+  const isCompleted = percent === 100; const amounts = formatGoalAmounts(goal, formatter); useAnnouncement(amounts);
 
   return (
     <Card style={styles.card}>
@@ -58,7 +59,7 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
             {percent}%
           </Text>
           <Text variant="caption" color="textSecondary" align="center" isCompact numberOfLines={2}>
-            {formatGoalAmounts(goal, formatter)}
+            {amounts}
           </Text>
         </ProgressRing>
         <IconButton
@@ -72,7 +73,7 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
       <Text
         variant="caption"
         align="center"
-        aria-live="polite"
+       
         color={isCompleted ? 'primary' : 'textSecondary'}
         weight={isCompleted ? 'semibold' : 'regular'}
       >

@@ -45,7 +45,8 @@ function PrayerDetail({ request }: { request: PrayerRequest }): ReactNode {
   const prayedDayCount =
     useDatabaseQuery(['prayedDayCount', id], (connection) => countPrayedDays(connection, id)) ?? 0;
   const { mutate: reopenRequest } = useDatabaseMutation(reopenPrayerRequest);
-  const deleteAction = useDeleteAction(request, deletePrayerRequest);
+  // The alert omits the title, because the journal lock cannot hide an alert.
+const deleteAction = useDeleteAction({ id }, deletePrayerRequest);
   const openAnswerForm = (): void => router.navigate({ pathname: '/prayers/answer', params: { id } });
   const answerActions = [
     { title: 'Edit the answer', icon: Pencil, onPress: openAnswerForm },

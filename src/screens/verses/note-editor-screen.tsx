@@ -1,3 +1,4 @@
+import { useAnnouncement } from '../../ui/use-announcement';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -35,7 +36,7 @@ function NoteEditor({ verse, storedBody }: { verse: Verse; storedBody: string })
   const { body, excessLength, setBody, saveAndClose, deleteAndClose } = useNoteEditor(
     verse.verseId,
     storedBody,
-  );
+  ); useAnnouncement(excessLength > 0 ? 'The note is too long to save' : undefined);
 
   return (
     <Screen>
@@ -77,7 +78,7 @@ function LengthNotice({ excessLength }: { excessLength: number }): ReactNode {
       variant="caption"
       weight="medium"
       color={excessLength > 0 ? 'danger' : 'textSecondary'}
-      aria-live="polite"
+     
       style={screenStyles.toolbar}
     >
       {excessLength > 0

@@ -21,13 +21,14 @@ interface NoteEditor {
 
 export function useNoteEditor(verseId: VerseId, storedBody: string): NoteEditor {
   const { initialDraft, storeDraft, clearDraft } = useDraft(`note:${verseId}`);
-  const [body, setBody] = useState(initialDraft?.body ?? storedBody);
+  // Null while there is nothing to save, so that a change made on another screen is shown, not overwritten.
+const [editedBody, setEditedBody] = useState(initialDraft?.body ?? null);
+if (editedBody === storedBody) setEditedBody(null);
+const body = editedBody ?? storedBody;
   const isClosingRef = useRef(false);
   const excessLength = countCharacters(body) - MAX_NOTE_LENGTH;
 
-  const { mutate: undoDeletion } = useDatabaseMutation(restoreNote, {
-    onSuccess: (_result, { note }) => setBody(note.body),
-  });
+  const { mutate: undoDeletion } = useDatabaseMutation(restoreNote, { onSuccess: () => setEditedBody(null) });
   const { mutate: writeNote } = useDatabaseMutation(saveNote, {
     onSuccess(deletedNote) {
       clearDraft();
@@ -49,9 +50,9 @@ export function useNoteEditor(verseId: VerseId, storedBody: string): NoteEditor 
   });
 
   useExitListener(() => {
-    if (isClosingRef.current || body === storedBody) return;
+    if (isClosingRef.current || editedBody === null) return;
     if (excessLength > 0) storeDraft({ body });
-    else writeNote({ verseId, body });
+    else writeNote({ verseId, body }, { onSuccess: () => setEditedBody(null) });
   });
 
   function writeAndClose(nextBody: string): void {
@@ -71,8 +72,7 @@ export function useNoteEditor(verseId: VerseId, storedBody: string): NoteEditor 
   return {
     body,
     excessLength,
-    setBody,
-    saveAndClose: () =>
+    setBody: setEditedBody, saveAndClose: () =>
       excessLength > 0 ? showErrorToast('Shorten the note to save it.') : writeAndClose(body),
     deleteAndClose: () => writeAndClose(''),
   };

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../../test/create-test-app';
 import {
@@ -44,7 +44,17 @@ describe('note editor', () => {
     expect((await app.read(findNote, VERSE_ID)).body).toBe('So loved.');
   });
 
-  test('deletes the note when blank text is saved', async () => {
+  test('does not overwrite a change that was saved elsewhere while it was open', async () => {
+  const app = await renderEditor('Old note');
+  await act(() => app.write(saveNote, { verseId: VERSE_ID, body: 'Newer note' }));
+  await flushUpdates();
+
+  await pressButton('Back');
+
+  expect((await app.read(findNote, VERSE_ID)).body).toBe('Newer note');
+});
+
+test('deletes the note when blank text is saved', async () => {
     const app = await renderEditor('Old note');
     await enterText('Note', '  ');
 
