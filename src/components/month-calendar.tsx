@@ -140,7 +140,7 @@ function CalendarDay({ date, marker, isSelected, onPress }: CalendarDayProps): R
       </DayCircle>
       <Row style={styles.dots}>
         {marker?.dotColors.slice(0, MAX_DOT_COUNT).map((color, index) => (
-          <ColorDot key={index} diameter={4.5} color={isSelected ? colors.onPrimary : color} />
+          <ColorDot key={index} diameter={5} color={isSelected ? colors.onPrimary : color} />
         ))}
       </Row>
     </Touchable>
@@ -151,5 +151,5 @@ const styles = StyleSheet.create({
   card: { padding: spacing.sm },
   title: { flex: 1, paddingLeft: 10 },
   weekday: { flex: 1, paddingBottom: spacing.xs },
-  dots: { position: 'absolute', bottom: 8, gap: 2 },
+  dots: { position: 'absolute', bottom: 7, gap: 2 },
 });

@@ -39,7 +39,9 @@ export function JournalEditor({
   const today = useToday();
   const { formatDate } = useFormatter();
   const bodyRef = useRef<NativeTextInput>(null);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // Puts the caret at the end of the text, then leaves the selection to the input.
+const [initialSelection, setInitialSelection] = useState(autoFocus ? { start: text.body.length } : undefined);
+const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function addReference(label: string): void {
     setIsPickerOpen(false);
@@ -74,7 +76,7 @@ export function JournalEditor({
             placeholder="Write your prayer…"
             multiline
             scrollEnabled={false}
-            autoFocus={autoFocus}
+            autoFocus={autoFocus} selection={initialSelection} onFocus={() => setInitialSelection(undefined)}
             value={text.body}
             onChangeText={(body) => changeText({ body })}
             style={styles.body}

@@ -53,7 +53,7 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
       countCitingEntries(connection, displayId),
     ) ?? 0;
   const { mutate: addToJournal } = useDatabaseMutation(appendToTodayEntry, {
-    onSuccess: (date) => router.push(`/journal/${date}`),
+    onSuccess: (date) => router.push(`/journal/${date}?focus=body`),
   });
   const label = formatVerseLabel(displayId);
 

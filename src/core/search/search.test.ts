@@ -168,3 +168,11 @@ test('cuts a snippet at word boundaries around the longest match', () => {
     /^…(before )+\[be still\]( after)+…$/,
   );
 });
+
+test.each([
+  ['Be still. I will be exalted.', '[Be still]. I will be exalted.'],
+  ['He will still be wiser.', 'He will [still be] wiser.'],
+  ['Be glad, and sit still.', '[Be] glad, and sit [still].'],
+])('marks "be still" in "%s"', (text, expected) => {
+  expect(renderParts(markMatches(text, parseSearchQuery('be still')))).toBe(expected);
+});

@@ -43,7 +43,7 @@ export function createTextMatcher(terms: SearchTerm[]): (searchableText: string)
     );
 }
 
-/** Returns the ranges of the words that match. Matches with one character between them become one range. */
+/** Returns the ranges of adjacent matching words. Where a range has the whole query, single words are left out. */
 function findMatchRanges(text: string, terms: SearchTerm[]): TextRange[] {
   const patterns = terms.map(({ word, isPrefix }) => ({
     letters: listTokens(foldText(word)).join(''),
@@ -67,17 +67,18 @@ function findMatchRanges(text: string, terms: SearchTerm[]): TextRange[] {
     return canContinue ? findMatchEnd(tokenIndex + 1, letters.slice(token.letters.length), pattern) : 0;
   }
 
-  const ranges: TextRange[] = [];
+  const matches: { range: TextRange; matchedPatterns: Set<object> }[] = [];
   tokens.forEach(({ start }, tokenIndex) => {
     for (const pattern of patterns) {
       const end = findMatchEnd(tokenIndex, pattern.letters, pattern);
       if (end === 0) continue;
-      const lastRange = ranges.at(-1);
-      if (lastRange && start <= lastRange[1] + 1) lastRange[1] = Math.max(lastRange[1], end);
-      else ranges.push([start, end]);
+      const lastMatch = matches.at(-1);
+if (lastMatch && start <= lastMatch.range[1] + 1) { lastMatch.range[1] = Math.max(lastMatch.range[1], end); lastMatch.matchedPatterns.add(pattern); }
+else { matches.push({ range: [start, end], matchedPatterns: new Set([pattern]) }); }
     }
   });
-  return ranges;
+  const phraseMatches = matches.filter(({ matchedPatterns }) => matchedPatterns.size === patterns.length);
+return (phraseMatches.length > 0 ? phraseMatches : matches).map(({ range }) => range);
 }
 
 function splitText(text: string, ranges: TextRange[], [start, end]: TextRange): TextPart[] {

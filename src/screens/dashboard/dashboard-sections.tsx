@@ -38,7 +38,7 @@ export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): 
           key="today"
           icon={Feather}
           title={hasJournalEntry ? 'Continue today’s entry' : 'Write today’s prayer'}
-          onPress={() => router.push(`/journal/${today}`)}
+          onPress={() => router.push(`/journal/${today}?focus=body`)}
         />,
       ],
     },

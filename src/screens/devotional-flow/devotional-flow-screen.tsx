@@ -1,3 +1,4 @@
+import { useDebounce } from 'use-debounce';
 import { type ReactNode, useState } from 'react';
 
 import { goBack } from '../../components/navigation';
@@ -12,6 +13,7 @@ import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { Screen } from '../../ui/screen';
 import { JournalStep, PrayerStep, ReadingStep, VerseStep } from './devotional-steps';
 
+const DOUBLE_TAP_MS = 400;
 const STEP_COMPONENTS = { verse: VerseStep, reading: ReadingStep, prayer: PrayerStep, journal: JournalStep };
 
 export function DevotionalFlowScreen(): ReactNode {
@@ -25,7 +27,7 @@ export function DevotionalFlowScreen(): ReactNode {
 function StartedFlow({ initialFlow }: { initialFlow: DevotionalFlow }): ReactNode {
   // The steps stay as they were at the start, although finishing the reading removes it from later results.
   const [flow] = useState(initialFlow);
-  const [stepIndex, setStepIndex] = useState(0);
+  const [stepIndex, setStepIndex] = useState(0); const [settledStepIndex] = useDebounce(stepIndex, DOUBLE_TAP_MS);
   const { mutate: saveCompletion } = useDatabaseMutation(completeDevotionalFlow);
   const Step = STEP_COMPONENTS[flow.steps[stepIndex] ?? 'journal'];
 
@@ -34,5 +36,5 @@ function StartedFlow({ initialFlow }: { initialFlow: DevotionalFlow }): ReactNod
     else saveCompletion(flow.date, { onSuccess: goBack });
   }
 
-  return <Step flow={flow} stepIndex={stepIndex} onAdvance={advanceFlow} />;
+  return <Step flow={flow} stepIndex={stepIndex} acceptsInput={settledStepIndex === stepIndex} onAdvance={advanceFlow} />;
 }

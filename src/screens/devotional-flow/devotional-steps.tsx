@@ -18,14 +18,14 @@ import { Button } from '../../ui/button';
 import { ScreenScrollView, screenStyles } from '../../ui/screen';
 import { SectionedList } from '../../ui/sectioned-list';
 import { Text } from '../../ui/text';
-import { StepLayout, type StepProps, StepTitle } from './step-layout';
+import { StepButton, StepLayout, type StepProps, StepTitle } from './step-layout';
 
 export function VerseStep(step: StepProps): ReactNode {
   return (
     <StepLayout step={step} status={null} onContinue={step.onAdvance}>
-      <ScreenScrollView>
+      <ScreenScrollView contentContainerStyle={screenStyles.listHeader}>
         <StepTitle step={step} title="Be still" />
-        <DailyVerseCard verse={step.flow.verse} />
+        <DailyVerseCard verse={step.flow.verse} isExpanded />
         <Text variant="excerpt" color="textSecondary" align="center" style={{ fontStyle: 'italic' }}>
           Take a breath, and read it slowly.
         </Text>
@@ -103,7 +103,7 @@ export function JournalStep(step: StepProps): ReactNode {
           <JournalEditor
             editor={editor}
             autoFocus
-            mainAction={<Button label="Done" onPress={step.onAdvance} style={{ flex: 1 }} />}
+            mainAction={<StepButton step={step} label="Done" onPress={step.onAdvance} style={{ flex: 1 }} />}
           />
         </StepLayout>
       )}

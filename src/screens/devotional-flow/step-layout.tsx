@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '../../components/navigation';
 import type { DevotionalFlow } from '../../core/devotional-flow/devotional-flow';
-import { Button } from '../../ui/button';
+import { Button, type ButtonProps } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { screenStyles } from '../../ui/screen';
 import { Column, Row } from '../../ui/stack';
@@ -13,11 +13,13 @@ import { useColors } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { TopBar } from '../../ui/top-bar';
 
-const DOUBLE_TAP_MS = 400;
+
 
 export interface StepProps {
   flow: DevotionalFlow;
   stepIndex: number;
+/** False just after the step opens. Its buttons replace the previous step's, and must not get a double tap. */
+acceptsInput: boolean;
   /** Opens the next step, or finishes the flow after the last. */
   onAdvance: () => void;
 }
@@ -37,19 +39,14 @@ function formatPosition({ flow, stepIndex }: StepProps): string {
 
 export function StepLayout({ step, status, onContinue, children }: StepLayoutProps): ReactNode {
   const colors = useColors();
-// Each step has its buttons in the same position, so a double tap would also act on the next step.
-const [isReady, setIsReady] = useState(step.stepIndex === 0);
-useEffect(() => {
-  const timeout = setTimeout(() => setIsReady(true), DOUBLE_TAP_MS);
-  return () => clearTimeout(timeout);
-}, []);
+
   return (
     <>
       <TopBar
         actions={
           <View style={styles.status}>
             {status === undefined ? (
-              <Button size="small" variant="plain" label="Skip" disabled={!isReady} onPress={step.onAdvance} />
+              <StepButton step={step} size="small" variant="plain" label="Skip" onPress={step.onAdvance} />
             ) : (
               status
             )}
@@ -72,11 +69,16 @@ useEffect(() => {
       <Column fill>{children}</Column>
       {onContinue && (
         <View style={screenStyles.footer}>
-          <Button label="Continue" disabled={!isReady} onPress={onContinue} />
+          <StepButton step={step} label="Continue" onPress={onContinue} />
         </View>
       )}
     </>
   );
+}
+
+/** It is disabled too briefly to be dimmed. */
+export function StepButton({ step, style, ...props }: ButtonProps & { step: StepProps }): ReactNode {
+return <Button disabled={!step.acceptsInput} style={[{ opacity: 1 }, style]} {...props} />;
 }
 
 export function StepTitle({ step, title }: { step: StepProps; title: string }): ReactNode {

@@ -21,7 +21,7 @@ import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 
-const MAX_RING_DIAMETER = 172;
+const MAX_RING_DIAMETER = 172; const MAX_RING_TEXT_LENGTH = 22;
 /** The screen margins, the card's padding and the two buttons. */
 const WIDTH_BESIDE_RING = 186;
 
@@ -39,7 +39,7 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
   const diameter = Math.min(MAX_RING_DIAMETER, useWindowDimensions().width - WIDTH_BESIDE_RING);
   const { mutate: addProgress } = useDatabaseMutation(addGoalProgress, { onSuccess: playHaptic });
   const percent = calculateGoalPercent(goal);
-  const isCompleted = percent === 100; const amounts = formatGoalAmounts(goal, formatter); useAnnouncement(amounts);
+  const isCompleted = percent === 100; const amounts = formatGoalAmounts(goal, formatter); const fitsInRing = amounts.length <= MAX_RING_TEXT_LENGTH; useAnnouncement(amounts);
 
   return (
     <Card style={styles.card}>
@@ -58,9 +58,7 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
           >
             {percent}%
           </Text>
-          <Text variant="caption" color="textSecondary" align="center" isCompact numberOfLines={2}>
-            {amounts}
-          </Text>
+          {fitsInRing && <Text variant="caption" color="textSecondary" align="center" isCompact>{amounts}</Text>}
         </ProgressRing>
         <IconButton
           icon={Plus}
@@ -69,7 +67,7 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
           diameter={52}
           onPress={() => addProgress({ id: goal.id, deltaThousandths: THOUSANDTHS_PER_UNIT })}
         />
-      </Row>
+      </Row>{!fitsInRing && <Text weight="medium" align="center">{amounts}</Text>}
       <Text
         variant="caption"
         align="center"

@@ -27,7 +27,7 @@ export function JournalEntryScreen(): ReactNode {
 }
 
 function EntryEditor({ editor }: { editor: JournalEditorState }): ReactNode {
-  const confirm = useConfirmation();
+  const { focus } = useLocalSearchParams(); const confirm = useConfirmation();
 
   async function confirmAndDelete(): Promise<void> {
     if (
@@ -58,7 +58,7 @@ function EntryEditor({ editor }: { editor: JournalEditorState }): ReactNode {
           </>
         }
       />
-      <JournalEditor editor={editor} autoFocus={isBlank(editor.text)} />
+      <JournalEditor editor={editor} autoFocus={focus !== undefined || isBlank(editor.text)} />
     </Screen>
   );
 }
