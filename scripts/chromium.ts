@@ -9,4 +9,5 @@ export const CHROMIUM_LAUNCH_OPTIONS = {
     '--disable-background-networking',
     '--disable-component-update',
     '--disable-sync',
-  ], } satisfies LaunchOptions;
+  ],
+} satisfies LaunchOptions;

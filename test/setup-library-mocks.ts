@@ -16,7 +16,11 @@ jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native
 // The package's mock renders in place, so the portal of the real sheet is added to it.
 jest.mock('@gorhom/bottom-sheet', () => {
   const { Portal, PortalProvider } = jest.requireActual('@gorhom/portal');
-  return { ...jest.requireActual('@gorhom/bottom-sheet/mock'), BottomSheetModalProvider: PortalProvider, BottomSheetScrollView: Portal };
+  return {
+    ...jest.requireActual('@gorhom/bottom-sheet/mock'),
+    BottomSheetModalProvider: PortalProvider,
+    BottomSheetScrollView: Portal,
+  };
 });
 
 // Gives lists a phone-sized viewport. The package's own `jestSetup` refers to an export that it lacks.

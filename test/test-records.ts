@@ -1,6 +1,3 @@
-import { savePrayerRequest } from '../src/core/prayers/prayer-repository';
-import { startReadingPlan } from '../src/core/reading/reading-plan-repository';
-import { ALL_WEEKDAYS } from '../src/lib/local-date';
 import { saveChecklist, setChecklistItemDone } from '../src/core/checklists/checklist-repository';
 import { saveDeadline } from '../src/core/deadlines/deadline-repository';
 import { saveGoal } from '../src/core/goals/goal-repository';
@@ -8,7 +5,10 @@ import { writeHabitCheck } from '../src/core/habits/habit-check-repository';
 import { saveHabit } from '../src/core/habits/habit-repository';
 import { DEFAULT_HABIT_VALUES } from '../src/core/habits/habit-values';
 import { saveJournalEntry } from '../src/core/journal/journal-repository';
+import { savePrayerRequest } from '../src/core/prayers/prayer-repository';
 import { saveProject } from '../src/core/projects/project-repository';
+import { startReadingPlan } from '../src/core/reading/reading-plan-repository';
+import { ALL_WEEKDAYS } from '../src/lib/local-date';
 
 // Each function writes one record through its repository, with defaults for what a test does not state.
 

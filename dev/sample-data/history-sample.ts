@@ -1,8 +1,8 @@
-import { insertReadingPlan } from './sample-reading-plans';
 import type { Insertable } from 'kysely';
 
 import type { SampleContext } from './sample-context';
 import { createSampleRandom, type SampleRandom, SUBJECTS } from './sample-random';
+import { insertReadingPlan } from './sample-reading-plans';
 import { TYPICAL_DAY_COUNT } from './typical-planner';
 import { listHabits, saveHabit } from '../../src/core/habits/habit-repository';
 import { DEFAULT_HABIT_VALUES } from '../../src/core/habits/habit-values';

@@ -1,6 +1,6 @@
+import { type SampleContext, shiftContext } from './sample-context';
 import { startReadingPlan, toNewPlan } from '../../src/core/reading/reading-plan-repository';
 import { READING_PLAN_TEMPLATES } from '../../src/core/reading/reading-plan-templates';
-import { type SampleContext, shiftContext } from './sample-context';
 
 /** Inserts a plan of which `readDayCount` days were read by `dayOffset` days from today. */
 export async function insertReadingPlan(

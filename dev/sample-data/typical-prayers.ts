@@ -1,3 +1,4 @@
+import { type SampleContext, shiftContext } from './sample-context';
 import { answerPrayerRequest, savePrayerRequest } from '../../src/core/prayers/prayer-repository';
 import { insertRows } from '../../src/db/insert-rows';
 import {
@@ -9,7 +10,6 @@ import {
   SUNDAY,
   TUESDAY,
 } from '../../src/lib/local-date';
-import { type SampleContext, shiftContext } from './sample-context';
 
 export async function insertPrayerRequests({
   connection,

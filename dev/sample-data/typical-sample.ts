@@ -1,9 +1,9 @@
-import { insertReadingPlan } from './sample-reading-plans';
-import { insertPrayerRequests } from './typical-prayers';
 import { type SampleContext, shiftContext } from './sample-context';
+import { insertReadingPlan } from './sample-reading-plans';
 import { insertVerseAnnotations } from './typical-bible';
 import { insertJournalEntries } from './typical-journal';
 import { insertChecklists, insertDeadlines, insertGoals, insertHabits } from './typical-planner';
+import { insertPrayerRequests } from './typical-prayers';
 import { saveProject } from '../../src/core/projects/project-repository';
 import { PROJECT_COLOURS } from '../../src/core/projects/project-values';
 import type { WriteContext } from '../../src/core/time/write-context';

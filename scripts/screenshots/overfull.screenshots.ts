@@ -1,5 +1,5 @@
-import { enterText, getControl, launchApp, openTab, pressButton, test } from '../../e2e/preview-page';
 import { captureScreen } from './capture';
+import { enterText, getControl, launchApp, openTab, pressButton, test } from '../../e2e/preview-page';
 
 const LONG_TITLE =
   'Visit Great-aunt Wilhelmina at Llanfairpwllgwyngyllgogerychwyrndrobwll and read her the whole letter 🙏';

@@ -1,5 +1,5 @@
-import { enterText, getControl, launchApp, pressButton, test } from '../../e2e/preview-page';
 import { captureScreen } from './capture';
+import { enterText, getControl, launchApp, pressButton, test } from '../../e2e/preview-page';
 
 test('search', async ({ page }) => {
   await launchApp(page, '/search', { sampleData: 'typical' });

@@ -22,23 +22,29 @@ import { Touchable } from '../ui/touchable';
 /** The text ends this many hill heights above the bottom, where the sky is still dark. */
 const GLOW_HEIGHT_RATIO = 1.5;
 
-interface DailyVerseCardProps { verse: Verse;
-/** Grows into the free height of its parent, with larger text. */
-isExpanded?: boolean; }
+interface DailyVerseCardProps {
+  verse: Verse;
+  /** Grows into the free height of its parent, with larger text. */
+  isExpanded?: boolean;
+}
 
 export function DailyVerseCard({ verse, isExpanded }: DailyVerseCardProps): ReactNode {
   const { time } = useCurrentTime();
   const translation = useActiveTranslation();
   const { isPinned, togglePin } = useVersePin(verse.verseId);
   const { hasText, shareVerses } = useVerseSharing([verse]);
-  const hillHeight = isExpanded ? 120 : 74; const label = formatVerseLabel(verse.displayId);
+  const hillHeight = isExpanded ? 120 : 74;
+  const label = formatVerseLabel(verse.displayId);
   const citation = translation ? `${label} · ${translation.abbreviation}` : label;
   const openVerse = (): void => router.push(hasText ? getVersePath(verse.verseId) : '/settings/translation');
 
   return (
     <View style={[styles.card, isExpanded && styles.expandedCard]}>
       <LandscapeBackground period={getDayPeriod(time)} hillHeight={hillHeight} />
-      <Touchable style={[styles.body, { paddingBottom: hillHeight * GLOW_HEIGHT_RATIO - sizes.touchTarget }]} onPress={openVerse}>
+      <Touchable
+        style={[styles.body, { paddingBottom: hillHeight * GLOW_HEIGHT_RATIO - sizes.touchTarget }]}
+        onPress={openVerse}
+      >
         <Text variant="overline" color="onIllustration">
           Verse of the day
         </Text>
@@ -81,8 +87,14 @@ export function DailyVerseCard({ verse, isExpanded }: DailyVerseCardProps): Reac
 const styles = StyleSheet.create({
   card: { borderRadius: radii.verseCard, overflow: 'hidden' },
   expandedCard: { flexGrow: 1 },
-body: { flexGrow: 1, justifyContent: 'center', gap: spacing.md, paddingHorizontal: 22, paddingTop: spacing.xl },
-expandedText: { fontSize: 25, lineHeight: 37 },
+  body: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 22,
+    paddingTop: spacing.xl,
+  },
+  expandedText: { fontSize: 25, lineHeight: 37 },
   verseText: { fontSize: 21, lineHeight: 31 },
   footer: { paddingLeft: 22, paddingRight: spacing.sm },
   citation: { flex: 1, minHeight: sizes.touchTarget, justifyContent: 'center' },

@@ -1,8 +1,8 @@
-import { JournalGate } from './journal-gate';
 import { type ReactNode, useRef } from 'react';
 import { type FieldValues, FormProvider, type UseFormReturn, useFormState } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 
+import { JournalGate } from './journal-gate';
 import { goBack } from './navigation';
 import type { WriteContext } from '../core/time/write-context';
 import type { Connection } from '../db/database';

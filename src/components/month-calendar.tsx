@@ -1,4 +1,3 @@
-import { useAnnouncement } from '../ui/use-announcement';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -24,6 +23,7 @@ import { Text } from '../ui/text';
 import { useColors } from '../ui/theme';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
+import { useAnnouncement } from '../ui/use-announcement';
 
 const MAX_DOT_COUNT = 3;
 
@@ -54,7 +54,9 @@ export function MonthCalendar({
 }: MonthCalendarProps): ReactNode {
   const { formatDate, formatWeekday } = useFormatter();
   const weekStart = useSettings()?.weekStart;
-  const nextMonth = getStartOfMonth(month, 1); const title = formatDate(month, 'monthYear'); useAnnouncement(title);
+  const nextMonth = getStartOfMonth(month, 1);
+  const title = formatDate(month, 'monthYear');
+  useAnnouncement(title);
 
   if (weekStart === undefined) return null;
   return (

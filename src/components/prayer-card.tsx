@@ -3,6 +3,8 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Checkbox } from './checkbox';
+import { ItemCaption } from './item-caption';
 import { getItemPath } from '../core/links/routes';
 import { isRequestDue, type PrayerRequest, setRequestsPrayed } from '../core/prayers/prayer-repository';
 import { useToday } from '../hooks/use-current-time';
@@ -16,8 +18,6 @@ import { Row } from '../ui/stack';
 import { Text } from '../ui/text';
 import { spacing } from '../ui/tokens';
 import { Touchable } from '../ui/touchable';
-import { Checkbox } from './checkbox';
-import { ItemCaption } from './item-caption';
 
 export const PrayerCard = memo(function PrayerCard({ request }: { request: PrayerRequest }): ReactNode {
   return request.answeredOn === null ? (

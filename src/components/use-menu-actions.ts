@@ -34,7 +34,14 @@ export function useDeleteAction(
   const { mutate } = useDatabaseMutation(deleteItem, { onSuccess: () => showToast('Deleted') });
 
   async function confirmAndDelete(): Promise<void> {
-    if (!(await confirm({ title: title ? `Delete “${title}”?` : 'Delete this?', message, confirmLabel: 'Delete' }))) return;
+    if (
+      !(await confirm({
+        title: title ? `Delete “${title}”?` : 'Delete this?',
+        message,
+        confirmLabel: 'Delete',
+      }))
+    )
+      return;
     // Leaving first keeps the not-found state from showing during the transition.
     goBack();
     mutate(id);

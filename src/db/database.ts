@@ -1,6 +1,7 @@
-import { CamelCasePlugin, Kysely, sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
 
 import { createDriverDialect } from './driver-dialect';
+import { FlatCamelCasePlugin } from './flat-camel-case-plugin';
 import { applyMigrations, readSchemaVersion } from './migrations';
 import type { SqlDriver } from './sql-driver';
 import type { Tables } from './tables';
@@ -36,7 +37,7 @@ export async function createDatabase(driver: SqlDriver): Promise<Database> {
 
   const kysely = new Kysely<Tables>({
     dialect: createDriverDialect(driver),
-    plugins: [new CamelCasePlugin()],
+    plugins: [new FlatCamelCasePlugin()],
   });
   await kysely.transaction().execute(() => applyMigrations(driver, storedVersion));
 

@@ -12,8 +12,13 @@ export interface ConfirmationRequest {
 /** Returns a function that asks before a destructive action and resolves to the user's answer. */
 export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
   const { dialogs } = useServices();
-const isMountedRef = useRef(false);
-useEffect(() => { isMountedRef.current = true; return () => { isMountedRef.current = false; }; }, []);
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
   return async ({ confirmLabel, cancelLabel = 'Cancel', ...texts }) => {
     const choice = await dialogs.showDialog({
       ...texts,
@@ -21,6 +26,6 @@ useEffect(() => { isMountedRef.current = true; return () => { isMountedRef.curre
       cancelLabel,
     });
     // The system's alert stays open when the journal lock removes the screen under it.
-return choice !== null && isMountedRef.current;
+    return choice !== null && isMountedRef.current;
   };
 }

@@ -1,8 +1,8 @@
 import { hashKey, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Connection } from '../db/database';
 import { useDatabaseQuery } from './use-database-query';
+import type { Connection } from '../db/database';
 
 const PAGE_SIZE = 50;
 

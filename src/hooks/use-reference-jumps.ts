@@ -1,6 +1,6 @@
+import { useDatabaseQuery } from './use-database-query';
 import { listPassagePreviews, type PassagePreview } from '../core/references/passage';
 import { parseReferences } from '../core/references/reference-parser';
-import { useDatabaseQuery } from './use-database-query';
 
 /** Returns the passages that `query` names as references. */
 export function useReferenceJumps(query: string): PassagePreview[] | undefined {

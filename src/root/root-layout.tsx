@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactNode, use } from 'react';
 
@@ -7,6 +6,7 @@ import { useBackupLifecycle } from './use-backup-lifecycle';
 import { useDataLifecycle } from './use-data-lifecycle';
 import { useJournalLockLifecycle } from './use-journal-lock-lifecycle';
 import { usePreference } from '../hooks/use-preference';
+import { SheetProvider } from '../ui/sheet-provider';
 import { ColorSchemeContext } from '../ui/theme';
 import { ToastHost } from '../ui/toast';
 import { palettes } from '../ui/tokens';
@@ -24,7 +24,7 @@ export function RootLayout(): ReactNode {
 
   return (
     <ThemeProvider value={NAVIGATION_THEMES[use(ColorSchemeContext)]}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack screenOptions={{ headerShown: false, animation: 'fade' }} screenLayout={renderInErrorBoundary}>
           <Stack.Protected guard={isOnboarded}>
             <Stack.Screen name="(main)" />
@@ -34,7 +34,7 @@ export function RootLayout(): ReactNode {
             <Stack.Screen name="restore" />
           </Stack.Protected>
         </Stack>
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <ToastHost />
     </ThemeProvider>
   );

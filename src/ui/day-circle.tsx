@@ -59,8 +59,8 @@ const styles = StyleSheet.create({
   circle: {
     width: '88%',
     maxWidth: 36,
-// Yoga applies the aspect ratio before the maximum width.
-maxHeight: 36,
+    // Yoga applies the aspect ratio before the maximum width.
+    maxHeight: 36,
     aspectRatio: 1,
     borderRadius: radii.pill,
     alignItems: 'center',

@@ -1,10 +1,10 @@
-import { useAnnouncement } from './use-announcement';
 import type { ReactNode } from 'react';
-import {  StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column } from './stack';
 import { Text } from './text';
 import { spacing } from './tokens';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;

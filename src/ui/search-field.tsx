@@ -8,7 +8,7 @@ import { IconButton } from './icon-button';
 import { Row } from './stack';
 import { TextInput, type TextInputProps } from './text-input';
 import { useColors } from './theme';
-import { radii, sizes } from './tokens';
+import { COMPACT_FONT_SCALE, radii, sizes } from './tokens';
 
 interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   /** The accessibility label. */
@@ -24,6 +24,7 @@ export function SearchField({ label, ...props }: SearchFieldProps): ReactNode {
       <Icon icon={Search} color="textSecondary" size={18} />
       <TextInput
         aria-label={label}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

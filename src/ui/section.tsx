@@ -16,11 +16,11 @@ interface SectionHeaderProps {
 export function SectionHeader({ title, detail, action }: SectionHeaderProps): ReactNode {
   return (
     <Row wrap justify="space-between" style={styles.header}>
-      <Text variant="heading" role="heading" style={styles.title}>
+      <Text variant="heading" role="heading" style={styles.text}>
         {title}
       </Text>
       {detail !== undefined && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.text}>
           {detail}
         </Text>
       )}
@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: { flexShrink: 1 },
+  text: { flexShrink: 1, paddingVertical: 6 },
   action: {
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,

@@ -7,6 +7,7 @@ import { radii, sizes, spacing } from './tokens';
 import { Touchable } from './touchable';
 
 const TRACK_PADDING = 3;
+const MAX_FONT_SCALE = 1.6;
 
 interface SegmentedControlProps<Value> {
   /** The accessibility label of the group. */
@@ -25,16 +26,18 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
   const scrollViewRef = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const selectedOffset = offsets[value] ?? 0;
+  const [centres, setCentres] = useState<Record<string, number>>({});
+  const [trackWidth, setTrackWidth] = useState(0);
+  const scrollOffset = Math.max(0, (centres[value] ?? 0) - trackWidth / 2);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset - sizes.touchTarget) });
-  }, [selectedOffset]);
+    scrollViewRef.current?.scrollTo({ x: scrollOffset });
+  }, [scrollOffset]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
+      onLayout={(event) => setTrackWidth(event.nativeEvent.layout.width)}
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
@@ -53,7 +56,7 @@ export function SegmentedControl<Value extends string>({
               style={styles.segment}
               onPress={() => onChange(option.value)}
               onLayout={({ nativeEvent: { layout } }) =>
-                setOffsets((previous) => ({ ...previous, [option.value]: layout.x }))
+                setCentres((previous) => ({ ...previous, [option.value]: layout.x + layout.width / 2 }))
               }
             >
               <View
@@ -64,6 +67,7 @@ export function SegmentedControl<Value extends string>({
               >
                 <Text
                   variant="caption"
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
                   weight={isSelected ? 'semibold' : 'medium'}
                   color={isSelected ? 'text' : 'textSecondary'}
                 >

@@ -1,6 +1,3 @@
-import { useIsFocused } from 'expo-router';
-import { NavigationContext } from 'expo-router/react-navigation';
-import { SheetPresenceContext } from './sheet-provider';
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
@@ -8,12 +5,15 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
+import { NavigationContext } from 'expo-router/react-navigation';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, use, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './icon-button';
+import { SheetPresenceContext } from './sheet-provider';
 import { Column, Row } from './stack';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -30,12 +30,22 @@ interface SheetProps {
 /** A bottom sheet that is open while it is mounted. A native modal covers it, so forms do not use it. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const navigation = use(NavigationContext); const isFocused = useIsFocused(); const setHasOpenSheet = use(SheetPresenceContext); const modalRef = useRef<BottomSheetModal>(null);
+  const navigation = use(NavigationContext);
+  const isFocused = useIsFocused();
+  const setHasOpenSheet = use(SheetPresenceContext);
+  const modalRef = useRef<BottomSheetModal>(null);
 
-  useEffect(() => { Keyboard.dismiss(); modalRef.current?.present(); setHasOpenSheet(true); return () => setHasOpenSheet(false); }, [setHasOpenSheet]);
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    setHasOpenSheet(true);
+    return () => setHasOpenSheet(false);
+  }, [setHasOpenSheet]);
 
-// A link can open another screen while the sheet is up.
-useEffect(() => { if (!isFocused) onClose(); }, [isFocused, onClose]);
+  // A link can open another screen while the sheet is up.
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
 
   useAndroidBack(onClose);
 
@@ -71,7 +81,9 @@ useEffect(() => { if (!isFocused) onClose(); }, [isFocused, onClose]);
             </Text>
             <IconButton icon={X} label="Close" variant="plain" onPress={onClose} style={styles.closeButton} />
           </Row>
-          <Column gap="md"><NavigationContext value={navigation}>{children}</NavigationContext></Column>
+          <Column gap="md">
+            <NavigationContext value={navigation}>{children}</NavigationContext>
+          </Column>
         </Column>
       </BottomSheetScrollView>
     </BottomSheetModal>

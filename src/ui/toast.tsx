@@ -1,8 +1,8 @@
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -47,8 +47,15 @@ const toastConfig: ToastConfig = {
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   // The library avoids the keyboard only on iOS.
-const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-return <Toast config={toastConfig} position="bottom" avoidKeyboard={false} bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET} />;
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  return (
+    <Toast
+      config={toastConfig}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+    />
+  );
 }
 
 function ToastView({

@@ -5,7 +5,8 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(text: string | undefined): void {
   const previousTextRef = useRef(text);
   useEffect(() => {
-    if (text !== undefined && text !== previousTextRef.current) AccessibilityInfo.announceForAccessibility(text);
+    if (text !== undefined && text !== previousTextRef.current)
+      AccessibilityInfo.announceForAccessibility(text);
     previousTextRef.current = text;
   }, [text]);
 }

@@ -40,8 +40,10 @@ export function JournalEditor({
   const { formatDate } = useFormatter();
   const bodyRef = useRef<NativeTextInput>(null);
   // Puts the caret at the end of the text, then leaves the selection to the input.
-const [initialSelection, setInitialSelection] = useState(autoFocus ? { start: text.body.length } : undefined);
-const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [initialSelection, setInitialSelection] = useState(
+    autoFocus ? { start: text.body.length } : undefined,
+  );
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function addReference(label: string): void {
     setIsPickerOpen(false);
@@ -76,7 +78,9 @@ const [isPickerOpen, setIsPickerOpen] = useState(false);
             placeholder="Write your prayer…"
             multiline
             scrollEnabled={false}
-            autoFocus={autoFocus} selection={initialSelection} onFocus={() => setInitialSelection(undefined)}
+            autoFocus={autoFocus}
+            selection={initialSelection}
+            onFocus={() => setInitialSelection(undefined)}
             value={text.body}
             onChangeText={(body) => changeText({ body })}
             style={styles.body}

@@ -1,4 +1,3 @@
-import { useAnnouncement } from '../../ui/use-announcement';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share';
 import X from 'lucide-react-native/icons/x';
@@ -16,6 +15,7 @@ import { Column, Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
 import { useAndroidBack } from '../../ui/use-android-back';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 interface SelectionBarProps {
   verses: Verse[];
@@ -25,7 +25,9 @@ interface SelectionBarProps {
 
 export function SelectionBar({ verses, annotations, onClose }: SelectionBarProps): ReactNode {
   const { hasText, copyVerses, shareVerses } = useVerseSharing(verses);
-  const label = formatPassageLabel(verses.map(({ displayId }) => displayId)); useAnnouncement(label); useAndroidBack(onClose);
+  const label = formatPassageLabel(verses.map(({ displayId }) => displayId));
+  useAnnouncement(label);
+  useAndroidBack(onClose);
 
   return (
     <Card style={styles.bar}>

@@ -1,21 +1,22 @@
+import { router } from 'expo-router';
+import type { LucideIcon } from 'lucide-react-native';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Copy from 'lucide-react-native/icons/copy';
 import Feather from 'lucide-react-native/icons/feather';
+import ListPlus from 'lucide-react-native/icons/list-plus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import Share from 'lucide-react-native/icons/share';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+
+import type { ReactNode } from 'react';
 import { countCitingEntries } from '../../core/journal/journal-previews';
 import { appendToTodayEntry } from '../../core/journal/journal-repository';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useJournalLock } from '../../hooks/use-journal-lock';
-import { router } from 'expo-router';
-import type { LucideIcon } from 'lucide-react-native';
-import Columns2 from 'lucide-react-native/icons/columns-2';
-import Copy from 'lucide-react-native/icons/copy';
-import ListPlus from 'lucide-react-native/icons/list-plus';
-import Pin from 'lucide-react-native/icons/pin';
-import PinOff from 'lucide-react-native/icons/pin-off';
-import Share from 'lucide-react-native/icons/share';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
-import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatVerseLabel } from '../../core/bible/verse-ref';

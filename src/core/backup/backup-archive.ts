@@ -1,11 +1,9 @@
+import { unzipSync } from 'fflate';
 import JSZip from 'jszip';
 
 import { BackupError } from './backup-error';
-import { readZipHeaders, type ZipHeader } from './zip-headers';
-import { consumeZipStream } from './zip-stream';
-import { concatenateBytes } from '../../lib/bytes';
-import { updateCrc32 } from '../../lib/crc32';
 import type { ProgressListener } from '../../lib/progress';
+import { consumeZipStream } from '../../lib/zip-stream';
 import type { ReadableFile } from '../../services/file-service';
 
 export const MAX_BACKUP_MEGABYTES = 128;
@@ -20,20 +18,11 @@ interface ArchiveEntries {
 }
 
 /** Stores the entries without compression, which would take several times as long on a phone. */
-export async function createArchive(
-  manifest: string,
-  data: Uint8Array,
-  onProgress: ProgressListener,
-): Promise<Uint8Array> {
-  const zip = new JSZip().file(MANIFEST_NAME, manifest).file(DATA_NAME, data);
-  // Only with `streamFiles` can the calculation of the CRCs be paused.
-  const stream = zip.generateInternalStream({ type: 'uint8array', compression: 'STORE', streamFiles: true });
-  const chunks: Uint8Array[] = [];
-  await consumeZipStream(stream, (chunk, fraction) => {
-    chunks.push(chunk);
-    onProgress(fraction);
-  });
-  return concatenateBytes(chunks);
+export function createArchive(manifest: string, data: Uint8Array): Promise<Uint8Array> {
+  return new JSZip()
+    .file(MANIFEST_NAME, manifest)
+    .file(DATA_NAME, data)
+    .generateAsync({ type: 'uint8array', compression: 'STORE' });
 }
 
 /** Verifies the packed size, the inflated size and the CRCs of `file`, and finds its two entries. */
@@ -50,10 +39,10 @@ export async function openArchive(file: ReadableFile, onProgress: ProgressListen
   });
   const entries = findEntries(zip);
   try {
-    const headers = readZipHeaders(bytes);
-    validateByteCount(sumByteCounts(headers));
-    await verifyEntry(entries.manifestEntry, headers);
-    await verifyEntry(entries.dataEntry, headers, onProgress);
+    const declaredByteCount = sumDeclaredByteCounts(bytes);
+    validateByteCount(declaredByteCount);
+    await verifyInflatedSize(zip, declaredByteCount, onProgress);
+    await JSZip.loadAsync(bytes, { checkCRC32: true });
   } catch (cause) {
     throw cause instanceof BackupError
       ? cause
@@ -94,29 +83,33 @@ function findEntries(zip: JSZip): ArchiveEntries {
   return entries;
 }
 
-/** Keeps none of the bytes, and stops at the declared size, because a header can understate it. */
-async function verifyEntry(
-  entry: JSZip.JSZipObject,
-  headers: ZipHeader[],
-  onProgress?: ProgressListener,
-): Promise<void> {
-  const maxByteCount = sumByteCounts(headers);
+/** Returns the inflated size that the headers declare. JSZip does not expose it. */
+function sumDeclaredByteCounts(bytes: Uint8Array): number {
   let byteCount = 0;
-  let crc32 = 0;
-  await consumeZipStream(entry.internalStream('uint8array'), (chunk, fraction) => {
-    byteCount += chunk.length;
-    if (byteCount > maxByteCount)
-      throw new Error(`"${entry.name}" exceeds the declared ${maxByteCount} bytes`);
-    crc32 = updateCrc32(crc32, chunk);
-    onProgress?.(fraction);
+  unzipSync(bytes, {
+    filter({ originalSize }) {
+      byteCount += originalSize;
+      return false;
+    },
   });
-  if (!headers.some((header) => header.byteCount === byteCount && header.crc32 === crc32)) {
-    throw new Error(`No header declares the ${byteCount} bytes and CRC ${crc32} of "${entry.name}"`);
-  }
+  return byteCount;
 }
 
-function sumByteCounts(headers: ZipHeader[]): number {
-  return headers.reduce((sum, { byteCount }) => sum + byteCount, 0);
+/** Counts the inflated bytes without keeping them, because a header can understate the size. */
+async function verifyInflatedSize(
+  zip: JSZip,
+  declaredByteCount: number,
+  onProgress: ProgressListener,
+): Promise<void> {
+  let byteCount = 0;
+  for (const entry of zip.filter((_path, { dir }) => !dir)) {
+    await consumeZipStream(entry.internalStream('uint8array'), (chunk) => {
+      byteCount += chunk.length;
+      if (byteCount > declaredByteCount)
+        throw new Error(`"${entry.name}" exceeds the declared ${declaredByteCount} bytes`);
+      onProgress(byteCount / declaredByteCount);
+    });
+  }
 }
 
 function validateByteCount(byteCount: number): void {

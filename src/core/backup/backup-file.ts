@@ -25,8 +25,8 @@ export async function createBackupFile(
   const counts = Object.fromEntries(
     [...rowCounts].map(([table, rowCount]) => [BACKUP_ENTITIES[table].name, rowCount]),
   );
-  const data = await serializeData(connection, rowCounts, scaleProgress(onProgress, 0, 0.6));
-  return createArchive(serializeManifest({ exportedAt, counts }), data, scaleProgress(onProgress, 0.6, 1));
+  const data = await serializeData(connection, rowCounts, scaleProgress(onProgress, 0, 0.9));
+  return createArchive(serializeManifest({ exportedAt, counts }), data);
 }
 
 /** Throws a `BackupError` for a file that cannot be imported. It does not touch the database. */

@@ -1,7 +1,7 @@
-import { assetBibleSource } from '../../../test/asset-bible-source';
 import { BOOKS } from './books';
 import { listVersePositions } from './reader-items';
 import { buildTextBlocks } from './text-blocks';
+import { assetBibleSource } from '../../../test/asset-bible-source';
 
 function getBlockText({ segments }) {
   return segments.map(({ runs }) => runs.map(({ text }) => text).join('')).join(' ');

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 
+import { importTranslation } from './translation-import';
+import { getActiveTranslation, listStoredTranslations } from './translation-repository';
+import { getVerse } from './verse-repository';
 import { assetBibleSource } from '../../../test/asset-bible-source';
 import { createTestApp } from '../../../test/create-test-app';
 import { createFakeBibleSource } from '../../../test/fakes/fake-bible-source';
 import { getSettings } from '../settings/settings-repository';
 import { startApp } from '../startup/start-app';
-import { importTranslation } from './translation-import';
-import { getActiveTranslation, listStoredTranslations } from './translation-repository';
-import { getVerse } from './verse-repository';
 
 const listVerseRows = (connection) => connection.selectFrom('verseText').selectAll().execute();
 const listStagingTables = async (connection) =>

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { countDoneItems, findChecklist, saveChecklist, setChecklistItemDone } from './checklist-repository';
+import { changeWeekStart, resetDueChecklists } from './checklist-reset';
 import { createTestApp } from '../../../test/create-test-app';
 import { addChecklist } from '../../../test/test-records';
 import { MONDAY, SUNDAY } from '../../lib/local-date';
-import { countDoneItems, findChecklist, saveChecklist, setChecklistItemDone } from './checklist-repository';
-import { changeWeekStart, resetDueChecklists } from './checklist-reset';
 
 async function resetAt(app, id, now, timeZone) {
   app.clock.setNow(now, timeZone);

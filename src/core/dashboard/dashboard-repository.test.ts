@@ -1,8 +1,8 @@
+import { getDashboard } from './dashboard-repository';
 import { createTestApp } from '../../../test/create-test-app';
 import { addChecklist, addDeadline, addGoal, addHabit } from '../../../test/test-records';
 import { MONDAY, TUESDAY } from '../../lib/local-date';
 import { setHabitArchived } from '../habits/habit-repository';
-import { getDashboard } from './dashboard-repository';
 
 async function listTitlesOnTuesday(app, section) {
   const dashboard = await app.read(getDashboard, { today: '2027-01-12', timeZone: 'America/New_York' });

@@ -1,9 +1,9 @@
-import { type DevotionalFlow, getDevotionalFlow } from '../devotional-flow/devotional-flow';
 import type { Connection } from '../../db/database';
 import { addDays } from '../../lib/local-date';
 import type { Verse } from '../bible/verse-repository';
 import { type Checklist, listTodayChecklists } from '../checklists/checklist-repository';
 import { type Deadline, listOpenDeadlinesBefore } from '../deadlines/deadline-repository';
+import { type DevotionalFlow, getDevotionalFlow } from '../devotional-flow/devotional-flow';
 import { type Goal, listGoals } from '../goals/goal-repository';
 import { listTodayHabits, type TodayHabit } from '../habits/habit-summaries';
 import type { CurrentTime } from '../time/current-time';

@@ -1,7 +1,7 @@
-import { createTestApp } from '../../../test/create-test-app';
-import { addGoal } from '../../../test/test-records';
 import { calculateGoalPercent } from './goal-progress';
 import { addGoalProgress, findGoal, listGoalProgress, setGoalArchived } from './goal-repository';
+import { createTestApp } from '../../../test/create-test-app';
+import { addGoal } from '../../../test/test-records';
 
 test('completes a target of 1 after ten steps of 0.1', async () => {
   const app = await createTestApp();

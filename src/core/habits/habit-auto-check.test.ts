@@ -1,9 +1,9 @@
+import { setHabitCheck } from './habit-check-repository';
 import { createTestApp } from '../../../test/create-test-app';
 import { addHabit, addJournalEntry, addPrayerRequest, addReadingPlan } from '../../../test/test-records';
 import { FRIDAY } from '../../lib/local-date';
 import { setRequestsPrayed } from '../prayers/prayer-repository';
 import { setChapterRead } from '../reading/reading-progress';
-import { setHabitCheck } from './habit-check-repository';
 
 const TODAY = '2027-01-12';
 const listChecks = (connection) => connection.selectFrom('habitCheck').selectAll().execute();

@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { setHabitCheck } from './habit-check-repository';
+import { addHabitSkips } from './habit-skip-repository';
+import { listHabitSummaries, listTodayHabits } from './habit-summaries';
 import { createTestApp } from '../../../test/create-test-app';
 import { addHabit } from '../../../test/test-records';
 import { insertRows } from '../../db/insert-rows';
@@ -14,9 +17,6 @@ import {
 } from '../../lib/local-date';
 import { toWeekdayMask } from '../../lib/weekday-mask';
 import { getCurrentTime } from '../time/current-time';
-import { setHabitCheck } from './habit-check-repository';
-import { addHabitSkips } from './habit-skip-repository';
-import { listHabitSummaries, listTodayHabits } from './habit-summaries';
 
 async function getStreaks(app) {
   const [{ currentStreak, bestStreak }] = await app.read(

@@ -1,3 +1,4 @@
+import type { AnswerValues, PrayerValues } from './prayer-values';
 import type { Connection } from '../../db/database';
 import { getWeekday, type LocalDate } from '../../lib/local-date';
 import { fromWeekdayMask, toWeekdayMask } from '../../lib/weekday-mask';
@@ -5,7 +6,6 @@ import { applyAutoChecks } from '../habits/habit-check-repository';
 import type { ItemFilter } from '../projects/project-repository';
 import type { WriteContext } from '../time/write-context';
 import type { WithOptionalId } from '../validation/field-schemas';
-import type { AnswerValues, PrayerValues } from './prayer-values';
 
 export interface PrayerRequest extends PrayerValues {
   id: string;

@@ -1,11 +1,11 @@
+import type { ReadingPlanTemplate } from './reading-plan-templates';
+import { divideIntoDays } from './reading-schedule';
 import type { Connection } from '../../db/database';
 import { insertRows } from '../../db/insert-rows';
 import type { Tables } from '../../db/tables';
 import { addDays, type LocalDate } from '../../lib/local-date';
 import type { ChapterId } from '../bible/books';
 import type { WriteContext } from '../time/write-context';
-import type { ReadingPlanTemplate } from './reading-plan-templates';
-import { divideIntoDays } from './reading-schedule';
 
 export interface PlanDay {
   planId: string;

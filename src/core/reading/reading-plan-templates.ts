@@ -1,5 +1,5 @@
-import type { ChapterId } from '../bible/books';
 import { interleaveChapters, listChapterIds } from './reading-schedule';
+import type { ChapterId } from '../bible/books';
 
 export interface ReadingPlanTemplate {
   id: string;

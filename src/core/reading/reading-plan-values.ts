@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import type { NewReadingPlan } from './reading-plan-repository';
+import { divideIntoDays, listChapterIds } from './reading-schedule';
 import { parseAmount, THOUSANDTHS_PER_UNIT } from '../../lib/amount';
 import type { Formatter } from '../../lib/formatter';
 import { getBook } from '../bible/books';
-import type { NewReadingPlan } from './reading-plan-repository';
-import { divideIntoDays, listChapterIds } from './reading-schedule';
 
 export interface CustomPlanFormValues {
   title: string;

@@ -1,7 +1,7 @@
-import { createTestApp } from '../../../test/create-test-app';
-import { addReadingPlan } from '../../../test/test-records';
 import { findReadingPlan } from './reading-plan-repository';
 import { isChapterRead, setChapterRead } from './reading-progress';
+import { createTestApp } from '../../../test/create-test-app';
+import { addReadingPlan } from '../../../test/test-records';
 
 const DAYS = [[1_001, 1_002], [1_003]];
 

@@ -1,10 +1,10 @@
+import { listPlanDays, listReadingPlans, type PlanDay } from './reading-plan-repository';
 import type { Connection } from '../../db/database';
 import type { LocalDate } from '../../lib/local-date';
 import { toLocalDate } from '../../lib/time-zone';
 import type { ChapterId } from '../bible/books';
 import { applyAutoChecks } from '../habits/habit-check-repository';
 import type { CurrentTime } from '../time/current-time';
-import { listPlanDays, listReadingPlans, type PlanDay } from './reading-plan-repository';
 
 /** Returns the chapters last read on or after `startDate`, or all that were ever read. */
 export async function listReadChapterIds(

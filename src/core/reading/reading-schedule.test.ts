@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
-import { BOOKS, countWords, toChapterRef } from '../bible/books';
 import { toNewPlan } from './reading-plan-repository';
 import { READING_PLAN_TEMPLATES } from './reading-plan-templates';
 import { divideIntoDays, formatChapters, listChapterIds } from './reading-schedule';
+import { BOOKS, countWords, toChapterRef } from '../bible/books';
 
 const BOOK_NUMBERS = BOOKS.map(({ number }) => number);
 const getDays = (templateId) =>

@@ -1,9 +1,9 @@
-import { createTestApp } from '../../../test/create-test-app';
-import { BOOKS } from '../bible/books';
-import { formatVerseLabel, toVerseId } from '../bible/verse-ref';
 import { formatPassage, listPassagePreviews } from './passage';
 import { findCitedPassages } from './prose-references';
 import { parseReferences } from './reference-parser';
+import { createTestApp } from '../../../test/create-test-app';
+import { BOOKS } from '../bible/books';
+import { formatVerseLabel, toVerseId } from '../bible/verse-ref';
 
 describe('a typed reference', () => {
   test.each([

@@ -1,10 +1,10 @@
 import { sql } from 'kysely';
 
-import type { Connection } from '../../db/database';
-import type { ItemCollection } from '../links/routes';
 import type { SearchTerm } from './search-query';
 import type { SearchPage } from './search-repository';
 import { createTextMatcher, toSearchableText } from './text-matching';
+import type { Connection } from '../../db/database';
+import type { ItemCollection } from '../links/routes';
 
 export interface SearchableItem {
   collection: Exclude<ItemCollection, 'reading-plans'>;

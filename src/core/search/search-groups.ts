@@ -1,4 +1,3 @@
-import type { Connection } from '../../db/database';
 import { type SearchableItem, searchItems } from './item-search';
 import { parseSearchQuery, type SearchTerm } from './search-query';
 import {
@@ -10,6 +9,7 @@ import {
   searchVerses,
   type VerseMatch,
 } from './search-repository';
+import type { Connection } from '../../db/database';
 
 export type SearchScope = 'all' | 'bible' | 'journal' | 'notes' | 'plan';
 

@@ -1,9 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
 
+import { buildAllTermsExpression, buildPhraseExpression, type SearchTerm } from './search-query';
 import type { Connection } from '../../db/database';
 import type { LocalDate } from '../../lib/local-date';
 import { toVerseId, type VerseId } from '../bible/verse-ref';
-import { buildAllTermsExpression, buildPhraseExpression, type SearchTerm } from './search-query';
 
 export interface SearchPage<Row> {
   rows: Row[];

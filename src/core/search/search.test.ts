@@ -1,15 +1,15 @@
 import fc from 'fast-check';
 import { sql } from 'kysely';
 
+import { listSearchableItems } from './item-search';
+import { searchItemGroups, searchTextGroups } from './search-groups';
+import { parseSearchQuery } from './search-query';
+import { buildSnippet, markMatches } from './text-matching';
 import { assetBibleSource } from '../../../test/asset-bible-source';
 import { createTestApp } from '../../../test/create-test-app';
 import { addChecklist, addDeadline, addJournalEntry } from '../../../test/test-records';
 import { formatVerseLabel } from '../bible/verse-ref';
 import { saveNote } from '../verses/note-repository';
-import { listSearchableItems } from './item-search';
-import { searchItemGroups, searchTextGroups } from './search-groups';
-import { parseSearchQuery } from './search-query';
-import { buildSnippet, markMatches } from './text-matching';
 
 async function runSearch(app, query, options = {}) {
   const request = { query, scope: 'all', bookRange: { firstBook: 1, lastBook: 66 }, limit: 50, ...options };

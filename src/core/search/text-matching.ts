@@ -1,6 +1,6 @@
+import { normalizeCharacters, type SearchTerm } from './search-query';
 import { collapseWhitespace } from '../../lib/text';
 import type { TextRange } from '../bible/verse-record';
-import { normalizeCharacters, type SearchTerm } from './search-query';
 
 const SNIPPET_LEAD_LENGTH = 40;
 const SNIPPET_LENGTH = 150;
@@ -73,12 +73,16 @@ function findMatchRanges(text: string, terms: SearchTerm[]): TextRange[] {
       const end = findMatchEnd(tokenIndex, pattern.letters, pattern);
       if (end === 0) continue;
       const lastMatch = matches.at(-1);
-if (lastMatch && start <= lastMatch.range[1] + 1) { lastMatch.range[1] = Math.max(lastMatch.range[1], end); lastMatch.matchedPatterns.add(pattern); }
-else { matches.push({ range: [start, end], matchedPatterns: new Set([pattern]) }); }
+      if (lastMatch && start <= lastMatch.range[1] + 1) {
+        lastMatch.range[1] = Math.max(lastMatch.range[1], end);
+        lastMatch.matchedPatterns.add(pattern);
+      } else {
+        matches.push({ range: [start, end], matchedPatterns: new Set([pattern]) });
+      }
     }
   });
   const phraseMatches = matches.filter(({ matchedPatterns }) => matchedPatterns.size === patterns.length);
-return (phraseMatches.length > 0 ? phraseMatches : matches).map(({ range }) => range);
+  return (phraseMatches.length > 0 ? phraseMatches : matches).map(({ range }) => range);
 }
 
 function splitText(text: string, ranges: TextRange[], [start, end]: TextRange): TextPart[] {

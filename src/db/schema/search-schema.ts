@@ -19,8 +19,8 @@ function buildReplaceSql(
 /** Returns a SELECT of the `rowid`, `split` and `joined` of an index row. All parameters are SQL. */
 export function buildIndexRowSql(rowId: string, text: string, fromClause = ''): string {
   const expandedText = buildReplaceSql(text, Object.entries(LIGATURE_EXPANSIONS));
-// Most verses are ASCII, and skip the replacements.
-const split = `iif(length(${text}) = octet_length(${text}), ${text}, ${expandedText})`;
+  // Most verses are ASCII, and skip the replacements.
+  const split = `iif(length(${text}) = octet_length(${text}), ${text}, ${expandedText})`;
   const joined = buildReplaceSql(
     'split',
     HYPHENS.map((character) => [character, '']),

@@ -1,9 +1,9 @@
-import { listReadChapterIds } from '../../core/reading/reading-progress';
-import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { type Book, toChapterRef } from '../../core/bible/books';
+import { listReadChapterIds } from '../../core/reading/reading-progress';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useFormatter } from '../../hooks/use-formatter';
 import { groupBy } from '../../lib/group-by';
 import { CardList } from '../../ui/card';

@@ -1,14 +1,14 @@
-import { CompletionButton } from '../../components/completion-button';
-import { isChapterRead, setChapterRead } from '../../core/reading/reading-progress';
-import { useCurrentTime } from '../../hooks/use-current-time';
-import { useDatabaseMutation } from '../../hooks/use-database-mutation';
-import { useDatabaseQuery } from '../../hooks/use-database-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { CompletionButton } from '../../components/completion-button';
 import { type ChapterRef, getAdjacentChapter, getChapterLabel, toChapterId } from '../../core/bible/books';
+import { isChapterRead, setChapterRead } from '../../core/reading/reading-progress';
+import { useCurrentTime } from '../../hooks/use-current-time';
+import { useDatabaseMutation } from '../../hooks/use-database-mutation';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { Button } from '../../ui/button';
 import { Column, Row } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';

@@ -1,12 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
-import { listReadChapterIds } from '../../core/reading/reading-progress';
-import { useDatabaseQuery } from '../../hooks/use-database-query';
-import { Icon } from '../../ui/icon';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ChapterRef, listChapters, toChapterId } from '../../core/bible/books';
+import { listReadChapterIds } from '../../core/reading/reading-progress';
+import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';

@@ -1,4 +1,3 @@
-import { useAnnouncement } from '../../ui/use-announcement';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -14,6 +13,7 @@ import { Sheet } from '../../ui/sheet';
 import { Row } from '../../ui/stack';
 import { SwitchRow } from '../../ui/switch-row';
 import { Text } from '../../ui/text';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 const MIN_FONT_SIZE = 15;
 const MAX_FONT_SIZE = 31;
@@ -36,7 +36,8 @@ export function ReaderOptionsSheet({
   const layouts = usePreference('readerLayouts');
   const showsWordsOfJesusInRed = usePreference('showsWordsOfJesusInRed');
   const layout = useReaderLayout(translationId);
-  const isScreenReaderEnabled = useIsScreenReaderEnabled(); useAnnouncement(`Text size ${fontSize}`);
+  const isScreenReaderEnabled = useIsScreenReaderEnabled();
+  useAnnouncement(`Text size ${fontSize}`);
 
   return (
     <Sheet title="Reader options" onClose={onClose}>

@@ -4,10 +4,10 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { ChapterFooter } from './chapter-footer';
 import { ReaderBar } from './reader-bar';
-import { TranslationPrompt } from '../../components/translation-prompt';
 import { BackBar } from '../../components/back-bar';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { ScriptureReader } from '../../components/reader/scripture-reader';
+import { TranslationPrompt } from '../../components/translation-prompt';
 import { type ChapterRef, getAdjacentChapter, isExistingChapter, toChapterId } from '../../core/bible/books';
 import { getActiveTranslation } from '../../core/bible/translation-repository';
 import { isExistingVerse, toVerseId, toVerseRef, type VerseId } from '../../core/bible/verse-ref';

@@ -1,13 +1,13 @@
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { ReadingPlanCard } from '../../components/reading-plan-card';
-import { listReadingPlans } from '../../core/reading/reading-plan-repository';
 import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactNode } from 'react';
 
+import { ReadingPlanCard } from '../../components/reading-plan-card';
 import { formatVerseLabel } from '../../core/bible/verse-ref';
 import { getVerse } from '../../core/bible/verse-repository';
 import { getVersePath } from '../../core/links/routes';
+import { listReadingPlans } from '../../core/reading/reading-plan-repository';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { usePreference } from '../../hooks/use-preference';
 import { CardList } from '../../ui/card';

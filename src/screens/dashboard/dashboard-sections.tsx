@@ -1,7 +1,7 @@
-import { DevotionalFlowCard } from './devotional-flow-card';
 import { router } from 'expo-router';
 import Feather from 'lucide-react-native/icons/feather';
 
+import { DevotionalFlowCard } from './devotional-flow-card';
 import { PinnedVerses } from './pinned-verses';
 import { TodayHabitRow } from './today-habit-row';
 import { WelcomeCard } from './welcome-card';

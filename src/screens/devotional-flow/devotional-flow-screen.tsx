@@ -1,6 +1,7 @@
-import { useDebounce } from 'use-debounce';
 import { type ReactNode, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
+import { JournalStep, PrayerStep, ReadingStep, VerseStep } from './devotional-steps';
 import { goBack } from '../../components/navigation';
 import {
   completeDevotionalFlow,
@@ -11,7 +12,6 @@ import { useToday } from '../../hooks/use-current-time';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { Screen } from '../../ui/screen';
-import { JournalStep, PrayerStep, ReadingStep, VerseStep } from './devotional-steps';
 
 const DOUBLE_TAP_MS = 400;
 const STEP_COMPONENTS = { verse: VerseStep, reading: ReadingStep, prayer: PrayerStep, journal: JournalStep };
@@ -27,7 +27,8 @@ export function DevotionalFlowScreen(): ReactNode {
 function StartedFlow({ initialFlow }: { initialFlow: DevotionalFlow }): ReactNode {
   // The steps stay as they were at the start, although finishing the reading removes it from later results.
   const [flow] = useState(initialFlow);
-  const [stepIndex, setStepIndex] = useState(0); const [settledStepIndex] = useDebounce(stepIndex, DOUBLE_TAP_MS);
+  const [stepIndex, setStepIndex] = useState(0);
+  const [settledStepIndex] = useDebounce(stepIndex, DOUBLE_TAP_MS);
   const { mutate: saveCompletion } = useDatabaseMutation(completeDevotionalFlow);
   const Step = STEP_COMPONENTS[flow.steps[stepIndex] ?? 'journal'];
 
@@ -36,5 +37,12 @@ function StartedFlow({ initialFlow }: { initialFlow: DevotionalFlow }): ReactNod
     else saveCompletion(flow.date, { onSuccess: goBack });
   }
 
-  return <Step flow={flow} stepIndex={stepIndex} acceptsInput={settledStepIndex === stepIndex} onAdvance={advanceFlow} />;
+  return (
+    <Step
+      flow={flow}
+      stepIndex={stepIndex}
+      acceptsInput={settledStepIndex === stepIndex}
+      onAdvance={advanceFlow}
+    />
+  );
 }

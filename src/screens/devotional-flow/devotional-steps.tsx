@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { StepButton, StepLayout, type StepProps, StepTitle } from './step-layout';
 import { DailyVerseCard } from '../../components/daily-verse-card';
 import { JournalEditor } from '../../components/journal-editor/journal-editor';
 import { JournalEditorLoader } from '../../components/journal-editor/journal-editor-loader';
@@ -18,7 +19,6 @@ import { Button } from '../../ui/button';
 import { ScreenScrollView, screenStyles } from '../../ui/screen';
 import { SectionedList } from '../../ui/sectioned-list';
 import { Text } from '../../ui/text';
-import { StepButton, StepLayout, type StepProps, StepTitle } from './step-layout';
 
 export function VerseStep(step: StepProps): ReactNode {
   return (

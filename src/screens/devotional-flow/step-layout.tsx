@@ -13,13 +13,11 @@ import { useColors } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { TopBar } from '../../ui/top-bar';
 
-
-
 export interface StepProps {
   flow: DevotionalFlow;
   stepIndex: number;
-/** False just after the step opens. Its buttons replace the previous step's, and must not get a double tap. */
-acceptsInput: boolean;
+  /** False just after the step opens. Its buttons replace the previous step's, and must not get a double tap. */
+  acceptsInput: boolean;
   /** Opens the next step, or finishes the flow after the last. */
   onAdvance: () => void;
 }
@@ -78,7 +76,7 @@ export function StepLayout({ step, status, onContinue, children }: StepLayoutPro
 
 /** It is disabled too briefly to be dimmed. */
 export function StepButton({ step, style, ...props }: ButtonProps & { step: StepProps }): ReactNode {
-return <Button disabled={!step.acceptsInput} style={[{ opacity: 1 }, style]} {...props} />;
+  return <Button disabled={!step.acceptsInput} style={[{ opacity: 1 }, style]} {...props} />;
 }
 
 export function StepTitle({ step, title }: { step: StepProps; title: string }): ReactNode {

@@ -1,4 +1,3 @@
-import { toLocalDate } from '../../lib/time-zone';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 
@@ -23,6 +22,7 @@ import { useCurrentTime, useToday } from '../../hooks/use-current-time';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useInstantFormatter } from '../../hooks/use-instant-formatter';
 import { usePagedQuery } from '../../hooks/use-paged-query';
+import { toLocalDate } from '../../lib/time-zone';
 import { ListRow } from '../../ui/list-row';
 import { PlaceholderRow } from '../../ui/placeholder-row';
 import { Screen } from '../../ui/screen';

@@ -1,4 +1,3 @@
-import { useAnnouncement } from '../../ui/use-announcement';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -20,8 +19,10 @@ import { ProgressRing } from '../../ui/progress-ring';
 import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 
-const MAX_RING_DIAMETER = 172; const MAX_RING_TEXT_LENGTH = 22;
+const MAX_RING_DIAMETER = 172;
+const MAX_RING_TEXT_LENGTH = 22;
 /** The screen margins, the card's padding and the two buttons. */
 const WIDTH_BESIDE_RING = 186;
 
@@ -39,7 +40,10 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
   const diameter = Math.min(MAX_RING_DIAMETER, useWindowDimensions().width - WIDTH_BESIDE_RING);
   const { mutate: addProgress } = useDatabaseMutation(addGoalProgress, { onSuccess: playHaptic });
   const percent = calculateGoalPercent(goal);
-  const isCompleted = percent === 100; const amounts = formatGoalAmounts(goal, formatter); const fitsInRing = amounts.length <= MAX_RING_TEXT_LENGTH; useAnnouncement(amounts);
+  const isCompleted = percent === 100;
+  const amounts = formatGoalAmounts(goal, formatter);
+  const fitsInRing = diameter === MAX_RING_DIAMETER && amounts.length <= MAX_RING_TEXT_LENGTH;
+  useAnnouncement(amounts);
 
   return (
     <Card style={styles.card}>
@@ -58,7 +62,11 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
           >
             {percent}%
           </Text>
-          {fitsInRing && <Text variant="caption" color="textSecondary" align="center" isCompact>{amounts}</Text>}
+          {fitsInRing && (
+            <Text variant="caption" color="textSecondary" align="center" isCompact>
+              {amounts}
+            </Text>
+          )}
         </ProgressRing>
         <IconButton
           icon={Plus}
@@ -67,11 +75,16 @@ export function GoalProgressCard({ goal }: { goal: Goal }): ReactNode {
           diameter={52}
           onPress={() => addProgress({ id: goal.id, deltaThousandths: THOUSANDTHS_PER_UNIT })}
         />
-      </Row>{!fitsInRing && <Text weight="medium" align="center">{amounts}</Text>}
+      </Row>
+      {!fitsInRing && (
+        <Text weight="medium" align="center">
+          {amounts}
+        </Text>
+      )}
       <Text
         variant="caption"
         align="center"
-       
+
         color={isCompleted ? 'primary' : 'textSecondary'}
         weight={isCompleted ? 'semibold' : 'regular'}
       >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { buildEntrySections } from './entry-sections';
 import { BackBar } from '../../components/back-bar';
 import { ScreenTitle } from '../../components/detail-screen';
 import { JournalGate } from '../../components/journal-gate';
@@ -13,7 +14,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { Screen, screenStyles } from '../../ui/screen';
 import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
-import { buildEntrySections } from './entry-sections';
 
 export function CitingEntriesScreen(): ReactNode {
   return (

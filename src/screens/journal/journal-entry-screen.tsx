@@ -27,7 +27,8 @@ export function JournalEntryScreen(): ReactNode {
 }
 
 function EntryEditor({ editor }: { editor: JournalEditorState }): ReactNode {
-  const { focus } = useLocalSearchParams(); const confirm = useConfirmation();
+  const { focus } = useLocalSearchParams();
+  const confirm = useConfirmation();
 
   async function confirmAndDelete(): Promise<void> {
     if (

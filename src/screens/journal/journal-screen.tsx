@@ -1,20 +1,20 @@
-import { View } from 'react-native';
-import { useRouteOption } from '../../hooks/use-route-option';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { PrayerList } from './prayer-list';
 import { router } from 'expo-router';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { EntryDateSheet } from './entry-date-sheet';
 import { EntryList } from './entry-list';
+import { PrayerList } from './prayer-list';
 import { LockedState } from '../../components/journal-gate';
 import { useToday } from '../../hooks/use-current-time';
 import { useJournalLock } from '../../hooks/use-journal-lock';
+import { useRouteOption } from '../../hooks/use-route-option';
 import { IconButton } from '../../ui/icon-button';
 import { Screen, screenStyles } from '../../ui/screen';
+import { SegmentedControl } from '../../ui/segmented-control';
 import { TabHeader } from '../../ui/top-bar';
 
 const SEGMENTS = [

@@ -1,7 +1,7 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ImportProgressCard } from '../../components/import-progress-card';
@@ -19,11 +19,13 @@ import { Text } from '../../ui/text';
 import { useColors } from '../../ui/theme';
 import { radii, sizes, spacing } from '../../ui/tokens';
 
-const HILL_HEIGHT = 118;
+/** Below this window height the illustration shrinks, so that Continue stays in view. */
+const SHORT_WINDOW_HEIGHT = 760;
 
 export function OnboardingScreen(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const hillHeight = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 40 : 118;
   const isFocused = useIsFocused();
 
   return (
@@ -33,8 +35,10 @@ export function OnboardingScreen(): ReactNode {
       contentContainerStyle={styles.content}
     >
       {isFocused && <StatusBar style="light" />}
-      <View style={[styles.hero, { paddingTop: insets.top + spacing.xxxl }]}>
-        <LandscapeBackground period="morning" hillHeight={HILL_HEIGHT} />
+      <View
+        style={[styles.hero, { paddingTop: insets.top + spacing.xxxl, paddingBottom: hillHeight * 1.35 }]}
+      >
+        <LandscapeBackground period="morning" hillHeight={hillHeight} />
         <Column gap="sm" style={[styles.column, styles.headline]}>
           <Text variant="display" color="onIllustration" role="heading">
             {'A quiet place\nfor each day.'}
@@ -102,7 +106,7 @@ function TranslationChoice(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  hero: { flexGrow: 1, paddingBottom: HILL_HEIGHT * 1.35 },
+  hero: { flexGrow: 1 },
   headline: { paddingHorizontal: sizes.readerMargin },
   column: {
     width: '100%',

@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
+import { PrayerRoute } from './prayer-route';
 import { DateTimeInput } from '../../components/date-time-input';
 import { FormScreen } from '../../components/form-screen';
 import { answerPrayerRequest, type PrayerRequest } from '../../core/prayers/prayer-repository';
@@ -12,7 +13,6 @@ import { CardList } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-text-field';
 import { ListRow } from '../../ui/list-row';
-import { PrayerRoute } from './prayer-route';
 
 export function AnswerFormScreen(): ReactNode {
   return <PrayerRoute>{(request) => <AnswerForm request={request} />}</PrayerRoute>;

@@ -4,6 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
+import { PrayerRoute } from './prayer-route';
 import { DetailScreen } from '../../components/detail-screen';
 import { ItemActions } from '../../components/item-actions';
 import { ItemCaption } from '../../components/item-caption';
@@ -24,10 +25,8 @@ import { useWeekdaysLabel } from '../../hooks/use-weekdays-label';
 import { Button } from '../../ui/button';
 import { Card, CardList } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
-
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/tokens';
-import { PrayerRoute } from './prayer-route';
 
 export function PrayerDetailScreen(): ReactNode {
   return (
@@ -46,7 +45,7 @@ function PrayerDetail({ request }: { request: PrayerRequest }): ReactNode {
     useDatabaseQuery(['prayedDayCount', id], (connection) => countPrayedDays(connection, id)) ?? 0;
   const { mutate: reopenRequest } = useDatabaseMutation(reopenPrayerRequest);
   // The alert omits the title, because the journal lock cannot hide an alert.
-const deleteAction = useDeleteAction({ id }, deletePrayerRequest);
+  const deleteAction = useDeleteAction({ id }, deletePrayerRequest);
   const openAnswerForm = (): void => router.navigate({ pathname: '/prayers/answer', params: { id } });
   const answerActions = [
     { title: 'Edit the answer', icon: Pencil, onPress: openAnswerForm },

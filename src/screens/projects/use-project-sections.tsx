@@ -1,19 +1,20 @@
-import { PrayerCard } from '../../components/prayer-card';
-import { listPrayerRequests } from '../../core/prayers/prayer-repository';
-import { useJournalLock } from '../../hooks/use-journal-lock';
-import { ListRow } from '../../ui/list-row';
 import Lock from 'lucide-react-native/icons/lock';
+
 import { ChecklistCard } from '../../components/checklist-card';
 import { DeadlineRow } from '../../components/deadline-row';
 import { GoalCard } from '../../components/goal-card';
 import { HabitCard, WEEK_STRIP_DAY_COUNT } from '../../components/habit-card';
+import { PrayerCard } from '../../components/prayer-card';
 import { listChecklists } from '../../core/checklists/checklist-repository';
 import { listDeadlines } from '../../core/deadlines/deadline-repository';
 import { listGoals } from '../../core/goals/goal-repository';
 import { listHabitSummaries } from '../../core/habits/habit-summaries';
+import { listPrayerRequests } from '../../core/prayers/prayer-repository';
 import { useToday } from '../../hooks/use-current-time';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useJournalLock } from '../../hooks/use-journal-lock';
 import { usePagedQuery } from '../../hooks/use-paged-query';
+import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section';
 import type { ListSection } from '../../ui/sectioned-list';
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
+import { openStartedPlan } from './open-started-plan';
 import { FormScreen } from '../../components/form-screen';
 import { BOOKS } from '../../core/bible/books';
 import { startReadingPlan } from '../../core/reading/reading-plan-repository';
@@ -16,7 +17,6 @@ import { FormTextField } from '../../ui/form-text-field';
 import { SectionHeader } from '../../ui/section';
 import { Row } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
-import { openStartedPlan } from './open-started-plan';
 
 const DIVISIONS = [...groupBy(BOOKS, ({ division }) => division)];
 const DEFAULT_VALUES: CustomPlanFormValues = { title: '', dayCount: '', books: [] };

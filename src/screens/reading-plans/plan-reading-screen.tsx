@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { type PlanWithDays, ReadingPlanRoute } from './reading-plan-route';
 import { BackBar } from '../../components/back-bar';
 import { CompletionButton } from '../../components/completion-button';
 import { goBack } from '../../components/navigation';
@@ -11,7 +12,6 @@ import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { Screen, screenStyles } from '../../ui/screen';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { type PlanWithDays, ReadingPlanRoute } from './reading-plan-route';
 
 export function PlanReadingScreen(): ReactNode {
   return <ReadingPlanRoute>{(plan) => <PlanReading plan={plan} />}</ReadingPlanRoute>;

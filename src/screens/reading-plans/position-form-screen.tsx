@@ -2,12 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { PlanDayField } from './plan-day-field';
+import { type PlanWithDays, ReadingPlanRoute } from './reading-plan-route';
 import { FormScreen } from '../../components/form-screen';
 import { setPlanPosition } from '../../core/reading/reading-plan-repository';
 import { createPlanDaySchema } from '../../core/reading/reading-plan-values';
 import { useFormatter } from '../../hooks/use-formatter';
-import { PlanDayField } from './plan-day-field';
-import { type PlanWithDays, ReadingPlanRoute } from './reading-plan-route';
 
 export function PositionFormScreen(): ReactNode {
   return <ReadingPlanRoute>{(plan) => <PositionForm plan={plan} />}</ReadingPlanRoute>;

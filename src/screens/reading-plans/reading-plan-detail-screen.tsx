@@ -1,10 +1,11 @@
-import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import { router } from 'expo-router';
+import ChevronsUp from 'lucide-react-native/icons/chevrons-up';
 import CircleStop from 'lucide-react-native/icons/circle-stop';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { memo, type ReactNode, useState } from 'react';
 
+import { type PlanWithDays, ReadingPlanRoute } from './reading-plan-route';
 import { BackBar } from '../../components/back-bar';
 import { CheckRow } from '../../components/check-row';
 import { ScreenTitle } from '../../components/detail-screen';
@@ -29,7 +30,6 @@ import { SectionHeader } from '../../ui/section';
 import { SectionedList } from '../../ui/sectioned-list';
 import { Column } from '../../ui/stack';
 import { Text } from '../../ui/text';
-import { type PlanWithDays, ReadingPlanRoute } from './reading-plan-route';
 
 const VISIBLE_READ_DAY_COUNT = 2;
 

@@ -3,6 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { openStartedPlan } from './open-started-plan';
+import { PlanDayField } from './plan-day-field';
 import { ScreenTitle } from '../../components/detail-screen';
 import { FormScreen } from '../../components/form-screen';
 import { NotFoundScreen } from '../../components/not-found-screen';
@@ -10,8 +12,6 @@ import { startReadingPlan, toNewPlan } from '../../core/reading/reading-plan-rep
 import { READING_PLAN_TEMPLATES, type ReadingPlanTemplate } from '../../core/reading/reading-plan-templates';
 import { createPlanDaySchema } from '../../core/reading/reading-plan-values';
 import { useFormatter } from '../../hooks/use-formatter';
-import { openStartedPlan } from './open-started-plan';
-import { PlanDayField } from './plan-day-field';
 
 export function TemplatePlanFormScreen(): ReactNode {
   const params = useLocalSearchParams<{ template?: string }>();

@@ -1,11 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import { Button } from '../../ui/button';
-import { Field } from '../../ui/field';
 import { type ReactNode, useState } from 'react';
 
 import { BOOKS, MATTHEW } from '../../core/bible/books';
 import type { BookRange } from '../../core/search/search-repository';
+import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip-group';
+import { Field } from '../../ui/field';
 import { Sheet } from '../../ui/sheet';
 
 interface NamedBookRange extends BookRange {

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 
+import { buildSearchSections } from './search-sections';
 import { PassageCard } from '../../components/passage-card';
 import { listSearchableItems } from '../../core/search/item-search';
 import { searchItemGroups, type SearchRequest, searchTextGroups } from '../../core/search/search-groups';
@@ -14,7 +15,6 @@ import { EmptyState } from '../../ui/empty-state';
 import { screenStyles } from '../../ui/screen';
 import { SectionedList } from '../../ui/sectioned-list';
 import { Column } from '../../ui/stack';
-import { buildSearchSections } from './search-sections';
 
 const OVERVIEW_ROW_COUNT = 3;
 

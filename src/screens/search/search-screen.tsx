@@ -3,6 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
+import { BookRangePicker, WHOLE_BIBLE } from './book-range-picker';
+import { SearchResultList } from './search-result-list';
 import { goBack } from '../../components/navigation';
 import { useRouteOption } from '../../hooks/use-route-option';
 import { Button } from '../../ui/button';
@@ -12,8 +14,6 @@ import { SearchField } from '../../ui/search-field';
 import { Column } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
 import { TopBar } from '../../ui/top-bar';
-import { BookRangePicker, WHOLE_BIBLE } from './book-range-picker';
-import { SearchResultList } from './search-result-list';
 
 const TYPING_DEBOUNCE_MS = 100;
 

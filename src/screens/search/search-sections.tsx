@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { type SearchResult, SearchResultRow } from './search-result-row';
 import { formatVerseLabel } from '../../core/bible/verse-ref';
 import { getItemPath, getNotePath, getVersePath } from '../../core/links/routes';
 import type { SearchableItem } from '../../core/search/item-search';
@@ -8,7 +9,6 @@ import type { SearchPage } from '../../core/search/search-repository';
 import type { Formatter } from '../../lib/formatter';
 import { SectionHeader } from '../../ui/section';
 import type { ListSection } from '../../ui/sectioned-list';
-import { type SearchResult, SearchResultRow } from './search-result-row';
 
 const ITEM_LABELS: Record<SearchableItem['collection'], string> = {
   goals: 'Goal',

@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { VerseRoute } from '../../components/verse-route';
 import { DetailScreen } from '../../components/detail-screen';
 import { SourceLabel, VerseExcerpt } from '../../components/verse-excerpt';
+import { VerseRoute } from '../../components/verse-route';
 import { readBundledVerse } from '../../core/bible/verse-comparison';
 import { formatVerseLabel } from '../../core/bible/verse-ref';
 import type { Verse } from '../../core/bible/verse-repository';

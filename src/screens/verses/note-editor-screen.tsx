@@ -1,12 +1,11 @@
-import { useAnnouncement } from '../../ui/use-announcement';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useNoteEditor } from './use-note-editor';
-import { VerseRoute } from '../../components/verse-route';
 import { BackBar } from '../../components/back-bar';
 import { VerseExcerpt, VerseLabel } from '../../components/verse-excerpt';
+import { VerseRoute } from '../../components/verse-route';
 import type { Verse } from '../../core/bible/verse-repository';
 import { findNote, MAX_NOTE_LENGTH } from '../../core/verses/note-repository';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -19,6 +18,7 @@ import { Screen, screenStyles } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextInput } from '../../ui/text-input';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/use-announcement';
 
 /** The remaining length is shown from this many characters before the limit. */
 const LENGTH_NOTICE_THRESHOLD = 500;
@@ -36,7 +36,8 @@ function NoteEditor({ verse, storedBody }: { verse: Verse; storedBody: string })
   const { body, excessLength, setBody, saveAndClose, deleteAndClose } = useNoteEditor(
     verse.verseId,
     storedBody,
-  ); useAnnouncement(excessLength > 0 ? 'The note is too long to save' : undefined);
+  );
+  useAnnouncement(excessLength > 0 ? 'The note is too long to save' : undefined);
 
   return (
     <Screen>
@@ -78,7 +79,7 @@ function LengthNotice({ excessLength }: { excessLength: number }): ReactNode {
       variant="caption"
       weight="medium"
       color={excessLength > 0 ? 'danger' : 'textSecondary'}
-     
+
       style={screenStyles.toolbar}
     >
       {excessLength > 0

@@ -22,9 +22,9 @@ interface NoteEditor {
 export function useNoteEditor(verseId: VerseId, storedBody: string): NoteEditor {
   const { initialDraft, storeDraft, clearDraft } = useDraft(`note:${verseId}`);
   // Null while there is nothing to save, so that a change made on another screen is shown, not overwritten.
-const [editedBody, setEditedBody] = useState(initialDraft?.body ?? null);
-if (editedBody === storedBody) setEditedBody(null);
-const body = editedBody ?? storedBody;
+  const [editedBody, setEditedBody] = useState(initialDraft?.body ?? null);
+  if (editedBody === storedBody) setEditedBody(null);
+  const body = editedBody ?? storedBody;
   const isClosingRef = useRef(false);
   const excessLength = countCharacters(body) - MAX_NOTE_LENGTH;
 
@@ -72,7 +72,8 @@ const body = editedBody ?? storedBody;
   return {
     body,
     excessLength,
-    setBody: setEditedBody, saveAndClose: () =>
+    setBody: setEditedBody,
+    saveAndClose: () =>
       excessLength > 0 ? showErrorToast('Shorten the note to save it.') : writeAndClose(body),
     deleteAndClose: () => writeAndClose(''),
   };

@@ -45,16 +45,16 @@ describe('note editor', () => {
   });
 
   test('does not overwrite a change that was saved elsewhere while it was open', async () => {
-  const app = await renderEditor('Old note');
-  await act(() => app.write(saveNote, { verseId: VERSE_ID, body: 'Newer note' }));
-  await flushUpdates();
+    const app = await renderEditor('Old note');
+    await act(() => app.write(saveNote, { verseId: VERSE_ID, body: 'Newer note' }));
+    await flushUpdates();
 
-  await pressButton('Back');
+    await pressButton('Back');
 
-  expect((await app.read(findNote, VERSE_ID)).body).toBe('Newer note');
-});
+    expect((await app.read(findNote, VERSE_ID)).body).toBe('Newer note');
+  });
 
-test('deletes the note when blank text is saved', async () => {
+  test('deletes the note when blank text is saved', async () => {
     const app = await renderEditor('Old note');
     await enterText('Note', '  ');
 

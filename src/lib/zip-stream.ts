@@ -1,6 +1,6 @@
 import type JSZip from 'jszip';
 
-import { yieldToEventLoop } from '../../lib/event-loop';
+import { yieldToEventLoop } from './event-loop';
 
 declare module 'jszip' {
   interface JSZipObject {
@@ -9,7 +9,7 @@ declare module 'jszip' {
   }
 }
 
-const BYTES_PER_BATCH = 256 * 1024;
+const BYTES_PER_BATCH = 64 * 1024;
 
 /**
  * Passes each chunk of `stream` to `onChunk`, and stops when that throws. It pauses after each batch,
