@@ -9,20 +9,20 @@ import Pin from 'lucide-react-native/icons/pin';
 import PinOff from 'lucide-react-native/icons/pin-off';
 import Share from 'lucide-react-native/icons/share';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { HighlightPicker } from './highlight-picker';
+import { formatVerseLabel } from '../../core/bible/verse-ref';
+import type { ChapterVerse } from '../../core/bible/verse-repository';
 import { countCitingEntries } from '../../core/journal/journal-previews';
 import { appendToTodayEntry } from '../../core/journal/journal-repository';
+import { getNotePath } from '../../core/links/routes';
+import type { VerseAnnotations } from '../../core/verses/verse-annotations';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useFormatter } from '../../hooks/use-formatter';
 import { useJournalLock } from '../../hooks/use-journal-lock';
-import { StyleSheet } from 'react-native';
-
-import { formatVerseLabel } from '../../core/bible/verse-ref';
-import type { ChapterVerse } from '../../core/bible/verse-repository';
-import { getNotePath } from '../../core/links/routes';
-import type { VerseAnnotations } from '../../core/verses/verse-annotations';
 import { useVersePin } from '../../hooks/use-verse-pin';
 import { useVerseSharing } from '../../hooks/use-verse-sharing';
 import { Card, CardList } from '../../ui/card';
@@ -34,7 +34,6 @@ import { Row } from '../../ui/stack';
 import { Text } from '../../ui/text';
 import { radii, spacing } from '../../ui/tokens';
 import { VerseExcerpt } from '../verse-excerpt';
-import { HighlightPicker } from './highlight-picker';
 
 interface VerseSheetProps {
   verse: ChapterVerse;

@@ -26,7 +26,9 @@ export async function createBackupFile(
     [...rowCounts].map(([table, rowCount]) => [BACKUP_ENTITIES[table].name, rowCount]),
   );
   const data = await serializeData(connection, rowCounts, scaleProgress(onProgress, 0, 0.9));
-  return createArchive(serializeManifest({ exportedAt, counts }), data);
+  const bytes = await createArchive(serializeManifest({ exportedAt, counts }), data);
+  onProgress?.(1);
+  return bytes;
 }
 
 /** Throws a `BackupError` for a file that cannot be imported. It does not touch the database. */
