@@ -7,6 +7,8 @@ const databasePromise = initializeSqlite()
     const database = new pool.OpfsSAHPoolDb('/christian-life-planner.db');
     // The WebAssembly build supports WAL only with exclusive locking.
     database.exec('PRAGMA locking_mode = EXCLUSIVE');
+    // Reading a page from OPFS is far slower than from a phone's storage.
+    database.exec('PRAGMA cache_size = -65536');
     return database;
   });
 

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import { insertHistorySample } from './history-sample';
 import { insertTypicalSample } from './typical-sample';
 import { importTranslation } from '../../src/core/bible/translation-import';
@@ -15,5 +17,7 @@ export async function loadSampleData(services: Services, sampleName: 'typical' |
     const sample = await insertTypicalSample(connection, createWriteContext(services));
     if (sampleName === 'ten-years') await insertHistorySample(sample, 10);
   });
+  // Otherwise the first write after a reload copies the whole sample from the WAL again.
+  await app.database.runMaintenance((connection) => sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(connection));
   await app.preferenceStore.updatePreferences({ isOnboarded: true, lastReadVerseId: 41_003_020 });
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Pin from 'lucide-react-native/icons/pin';
 import Share from 'lucide-react-native/icons/share';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatVerseLabel } from '../core/bible/verse-ref';
@@ -28,7 +28,10 @@ interface DailyVerseCardProps {
   isExpanded?: boolean;
 }
 
-export function DailyVerseCard({ verse, isExpanded }: DailyVerseCardProps): ReactNode {
+export const DailyVerseCard = memo(function DailyVerseCard({
+  verse,
+  isExpanded,
+}: DailyVerseCardProps): ReactNode {
   const { time } = useCurrentTime();
   const translation = useActiveTranslation();
   const { isPinned, togglePin } = useVersePin(verse.verseId);
@@ -82,7 +85,7 @@ export function DailyVerseCard({ verse, isExpanded }: DailyVerseCardProps): Reac
       </Row>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.verseCard, overflow: 'hidden' },

@@ -13,7 +13,8 @@ export function StackLayout(): ReactNode {
     <Stack
       screenOptions={({ route }) => ({
         headerShown: false,
-        presentation: route.name.endsWith('form') ? 'modal' : 'card',
+        // With an explicit `card`, iOS would put a screen that a link opens under an open form.
+        presentation: route.name.endsWith('form') ? 'modal' : undefined,
       })}
       screenLayout={renderInErrorBoundary}
     />

@@ -15,7 +15,7 @@ import { Column } from '../../ui/stack';
 import { spacing } from '../../ui/tokens';
 import { TopBar } from '../../ui/top-bar';
 
-const TYPING_DEBOUNCE_MS = 100;
+const TYPING_DEBOUNCE_MS = 50;
 
 const SCOPES = [
   { value: 'all', label: 'All' },

@@ -8,6 +8,7 @@ import { VerseRoute } from '../../components/verse-route';
 import { readBundledVerse } from '../../core/bible/verse-comparison';
 import { formatVerseLabel } from '../../core/bible/verse-ref';
 import type { Verse } from '../../core/bible/verse-repository';
+import { useActiveTranslation } from '../../hooks/use-active-translation';
 import { useServices } from '../../hooks/use-services';
 import type { TranslationInfo } from '../../services/bible-source';
 import { Card } from '../../ui/card';
@@ -16,12 +17,20 @@ import { spacing } from '../../ui/tokens';
 
 export function CompareScreen(): ReactNode {
   const { bibleSource } = useServices();
+  const activeTranslation = useActiveTranslation();
+
+  if (activeTranslation === undefined) return null;
   return (
     <VerseRoute>
       {(verse) => (
         <DetailScreen title={formatVerseLabel(verse.displayId)} subtitle="Compare translations">
           {bibleSource.listTranslations().map((translation) => (
-            <TranslationCard key={translation.id} translation={translation} activeVerse={verse} />
+            <TranslationCard
+              key={translation.id}
+              translation={translation}
+              activeVerse={verse}
+              isActive={translation.id === activeTranslation?.id}
+            />
           ))}
         </DetailScreen>
       )}
@@ -29,20 +38,23 @@ export function CompareScreen(): ReactNode {
   );
 }
 
-function TranslationCard({
-  translation,
-  activeVerse,
-}: {
+interface TranslationCardProps {
   translation: TranslationInfo;
+  /** The verse in the active translation. */
   activeVerse: Verse;
-}): ReactNode {
+  isActive: boolean;
+}
+
+function TranslationCard({ translation, activeVerse, isActive }: TranslationCardProps): ReactNode {
   const services = useServices();
-  const { data: verse } = useQuery({
+  const { data: bundledVerse } = useQuery({
     queryKey: ['bundledVerse', translation.id, activeVerse.verseId],
     queryFn: () => readBundledVerse(services, translation.id, activeVerse.verseId),
     // No commit changes a bundled asset.
     staleTime: 'static',
+    enabled: !isActive,
   });
+  const verse = isActive ? activeVerse : bundledVerse;
 
   return (
     <Card style={styles.card}>
