@@ -1,10 +1,9 @@
-import { sql } from 'kysely';
-
 import { insertHistorySample } from './history-sample';
 import { insertTypicalSample } from './typical-sample';
 import { importTranslation } from '../../src/core/bible/translation-import';
 import { startApp } from '../../src/core/startup/start-app';
 import { createWriteContext } from '../../src/core/time/write-context';
+import { truncateWal } from '../../src/db/maintenance';
 import type { Services } from '../../src/services/services';
 
 /** Fills the database and skips onboarding. After onboarding the database is the user's, and is left alone. */
@@ -18,6 +17,6 @@ export async function loadSampleData(services: Services, sampleName: 'typical' |
     if (sampleName === 'ten-years') await insertHistorySample(sample, 10);
   });
   // Otherwise the first write after a reload copies the whole sample from the WAL again.
-  await app.database.runMaintenance((connection) => sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(connection));
+  await app.database.runMaintenance(truncateWal);
   await app.preferenceStore.updatePreferences({ isOnboarded: true, lastReadVerseId: 41_003_020 });
 }

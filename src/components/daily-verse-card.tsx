@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatVerseLabel } from '../core/bible/verse-ref';
+import { formatCitation, formatVerseLabel } from '../core/bible/verse-ref';
 import type { Verse } from '../core/bible/verse-repository';
 import { getVersePath } from '../core/links/routes';
 import { useActiveTranslation } from '../hooks/use-active-translation';
@@ -38,7 +38,7 @@ export const DailyVerseCard = memo(function DailyVerseCard({
   const { hasText, shareVerses } = useVerseSharing([verse]);
   const hillHeight = isExpanded ? 120 : 74;
   const label = formatVerseLabel(verse.displayId);
-  const citation = translation ? `${label} · ${translation.abbreviation}` : label;
+  const citation = formatCitation(verse.displayId, translation?.abbreviation);
   const openVerse = (): void => router.push(hasText ? getVersePath(verse.verseId) : '/settings/translation');
 
   return (

@@ -22,12 +22,12 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> {
   save: (connection: Connection, values: Output, context: WriteContext) => Promise<Result>;
   /** Called after the form has closed. */
   onSaved?: (result: Result) => void;
-  /** Puts the form under the journal lock. Its route must be pushed: the app switcher's blur can miss a modal. */
+  /** Puts the form under the journal lock. Its route is pushed, like the other screens under the lock. */
   isPrivate?: boolean;
   children: ReactNode;
 }
 
-/** A modal form. It validates and saves once, stays open after a failure, and asks before discarding. */
+/** A form screen. It validates and saves once, stays open after a failure, and asks before discarding. */
 export function FormScreen<Input extends FieldValues, Output, Result>({
   title,
   saveLabel = 'Save',

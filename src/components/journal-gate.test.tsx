@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../test/create-test-app';
-import { enterText, pressButton, renderApp, setAppState } from '../../test/render-app';
+import { enterText, flushUpdates, pressButton, renderApp, setAppState } from '../../test/render-app';
 import { addJournalEntry, addPrayerRequest, addProject } from '../../test/test-records';
 
 const PRIVATE_URLS = [
@@ -10,6 +10,7 @@ const PRIVATE_URLS = [
   '/journal?segment=prayers',
   '/prayers/request',
   '/prayers/edit?id=request',
+  '/prayers/answer?id=request',
   '/projects/project',
   '/search?q=secret',
   '/verses/43003016/entries',
@@ -24,6 +25,9 @@ async function renderLocked(url) {
     title: 'Secret confession',
     projectId: await addProject(app, { id: 'project' }),
   });
+  await app.write((connection) =>
+    connection.updateTable('prayerRequest').set({ answerNote: 'Secret confession' }).execute(),
+  );
   await app.journalLock.setEnabled(true);
   await renderApp(app, url);
   return app;
@@ -82,4 +86,24 @@ test('hides the app in the app switcher while the lock is enabled', async () => 
   const app = await renderLocked('/');
 
   expect(app.authentication.setAppSwitcherProtection).toHaveBeenLastCalledWith(true);
+});
+
+test('shows the app in the app switcher again when the lock is disabled', async () => {
+  const app = await renderLocked('/');
+
+  await act(() => app.journalLock.setEnabled(false));
+  await flushUpdates();
+
+  expect(app.authentication.setAppSwitcherProtection).toHaveBeenLastCalledWith(false);
+});
+
+test.each([
+  ['inactive', true],
+  ['active', false],
+])('while the app is %s, the privacy cover is shown: %s', async (status, expected) => {
+  const app = await renderLocked('/journal/2027-01-12');
+
+  await setAppState(app, status);
+
+  expect(screen.queryAllByLabelText('Hidden by the journal lock').length > 0).toBe(expected);
 });

@@ -69,7 +69,7 @@ interface ListReminderBannerProps extends Pick<ViewProps, 'style'> {
   collections: ('habits' | 'deadlines')[];
 }
 
-/** The banner for the saved reminders of `collections`. It stays away while the user has them turned off. */
+/** The banner for the saved reminders of `collections`. It renders nothing while the user has them turned off. */
 export function ListReminderBanner({ collections, style }: ListReminderBannerProps): ReactNode {
   const { clock } = useServices();
   const hasReminder = useDatabaseQuery(['hasReminder', collections], async (connection) => {

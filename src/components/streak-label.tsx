@@ -7,7 +7,7 @@ import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useAnimatedNumber } from '../ui/use-animated-number';
 
-/** Swells briefly while the streak changes. */
+/** Scales up briefly while the streak changes. */
 export function StreakLabel({ streak, text }: { streak: number; text: string }): ReactNode {
   const animatedStreak = useAnimatedNumber(streak);
   const pulseStyle = useAnimatedStyle(() => {

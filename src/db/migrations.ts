@@ -22,7 +22,7 @@ const MIGRATIONS = [
   ].join(''),
 ];
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
+const SCHEMA_VERSION = MIGRATIONS.length;
 
 export class NewerSchemaError extends Error {
   constructor(storedVersion: number) {

@@ -14,7 +14,7 @@ async function openMockedDriver() {
   return { driver: await openSqliteDriver(), database, statement };
 }
 
-test('opens its own connection and leaves the statements of FTS5 alone', async () => {
+test('passes the connection options to openDatabaseAsync', async () => {
   await openMockedDriver();
 
   expect(openDatabaseAsync).toHaveBeenLastCalledWith('christian-life-planner.db', {

@@ -1,4 +1,4 @@
-import { Component, type ReactElement, type ReactNode } from 'react';
+import { Component, type ReactNode } from 'react';
 
 import { ErrorScreen } from './error-screen';
 
@@ -29,9 +29,4 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
       />
     );
   }
-}
-
-/** The `screenLayout` of a navigator: an error in one screen leaves the navigation working. */
-export function renderInErrorBoundary({ children }: ErrorBoundaryProps): ReactElement {
-  return <ErrorBoundary>{children}</ErrorBoundary>;
 }

@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { type ReactNode, use } from 'react';
 
-import { renderInErrorBoundary } from './error-boundary';
+import { renderScreenLayout } from './screen-layout';
 import { useBackupLifecycle } from './use-backup-lifecycle';
 import { useDataLifecycle } from './use-data-lifecycle';
 import { useJournalLockLifecycle } from './use-journal-lock-lifecycle';
@@ -25,7 +25,7 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={NAVIGATION_THEMES[use(ColorSchemeContext)]}>
       <SheetProvider>
-        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} screenLayout={renderInErrorBoundary}>
+        <Stack screenOptions={{ headerShown: false, animation: 'fade' }} screenLayout={renderScreenLayout}>
           <Stack.Protected guard={isOnboarded}>
             <Stack.Screen name="(main)" />
           </Stack.Protected>

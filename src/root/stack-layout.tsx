@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { renderInErrorBoundary } from './error-boundary';
+import { renderScreenLayout } from './screen-layout';
 
 // An anchor stays under a screen that a link opens from a cold start, so Back has a destination.
 export const mainStackSettings = { anchor: '(tabs)' };
@@ -16,7 +16,7 @@ export function StackLayout(): ReactNode {
         // With an explicit `card`, iOS would put a screen that a link opens under an open form.
         presentation: route.name.endsWith('form') ? 'modal' : undefined,
       })}
-      screenLayout={renderInErrorBoundary}
+      screenLayout={renderScreenLayout}
     />
   );
 }

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { renderInErrorBoundary } from './error-boundary';
+import { renderScreenLayout } from './screen-layout';
 import { Icon } from '../ui/icon';
 import { Text } from '../ui/text';
 import { useColors } from '../ui/theme';
@@ -28,7 +28,7 @@ export function TabsLayout(): ReactNode {
 
   return (
     <Tabs
-      screenLayout={renderInErrorBoundary}
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -25,7 +25,7 @@ export function Card({ tone = 'surface', onPress, style, ...props }: CardProps):
   );
 }
 
-export function Separator(): ReactNode {
+function Separator(): ReactNode {
   const colors = useColors();
   return <View style={[styles.separator, { backgroundColor: colors.border }]} />;
 }

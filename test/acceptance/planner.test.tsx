@@ -53,7 +53,7 @@ describe('5. Habit on weekdays only', () => {
 });
 
 describe('6. Daily checklist reset', () => {
-  test('unticks all items when the app opens on the next day', async () => {
+  test('unchecks all items when the app opens on the next day', async () => {
     const app = await createTestApp({ now: '2027-01-11T21:00:00-05:00' });
     await renderApp(app, '/checklists/form');
     await enterText('Title', 'Evening');

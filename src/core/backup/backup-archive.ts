@@ -18,11 +18,14 @@ interface ArchiveEntries {
 }
 
 /** Stores the entries without compression, which would take several times as long on a phone. */
-export function createArchive(manifest: string, data: Uint8Array): Promise<Uint8Array> {
-  return new JSZip()
+export async function createArchive(manifest: string, data: Uint8Array): Promise<Uint8Array> {
+  const bytes = await new JSZip()
     .file(MANIFEST_NAME, manifest)
     .file(DATA_NAME, data)
     .generateAsync({ type: 'uint8array', compression: 'STORE' });
+  // A larger file could not be imported.
+  validateByteCount(bytes.length);
+  return bytes;
 }
 
 /** Verifies the packed size, the inflated size and the CRCs of `file`, and finds its two entries. */

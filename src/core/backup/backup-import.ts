@@ -12,19 +12,19 @@ import { getCurrentTime } from '../time/current-time';
 
 /** Lets the user pick a file, and validates it. Resolves to null on cancellation. */
 export async function pickBackup(
-  { files, journalLock }: AppServices,
+  { files }: AppServices,
   onProgress?: ProgressListener,
 ): Promise<Backup | null> {
-  const file = await journalLock.runWithoutRelocking(files.pickFile);
-  if (!file) return null;
   try {
-    return await readBackupFile(file, onProgress);
+    const file = await files.pickFile();
+    return file && (await readBackupFile(file, onProgress));
   } finally {
-    await files.deleteTemporaryFiles();
+    // A failure here must not replace the result. The next launch repeats the deletion and reports it.
+    await Promise.allSettled([files.deleteTemporaryFiles()]);
   }
 }
 
-/** Stores a pre-import snapshot and replaces all user data, in one transaction so that no write falls between. */
+/** Holds one transaction while it writes the snapshot file and replaces all rows, so no write falls between. */
 export async function importBackup(
   services: AppServices,
   backup: Backup,

@@ -72,12 +72,6 @@ export async function deleteAllRows(connection: Connection): Promise<void> {
   await clearSearchIndexes(connection, TABLE_CLASSIFICATION.derivedIndexes);
 }
 
-/** Removes deleted content from the database file and the WAL. It cannot run in a transaction. */
-export async function compactDatabase(connection: Connection): Promise<void> {
-  await sql`VACUUM`.execute(connection);
-  await sql`PRAGMA wal_checkpoint(TRUNCATE)`.execute(connection);
-}
-
 async function deleteExportedRows(connection: Connection): Promise<void> {
   for (const table of [...TABLE_CLASSIFICATION.exported].reverse())
     await connection.deleteFrom(table).execute();

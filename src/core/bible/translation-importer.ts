@@ -1,6 +1,7 @@
 import { getBook } from './books';
 import { type ImportOutcome, importTranslation, type TranslationImportServices } from './translation-import';
 import { createEventEmitter, type Unsubscribe } from '../../lib/event-emitter';
+import { createTaskQueue } from '../../lib/task-queue';
 
 export interface ImportProgress {
   translationId: string;
@@ -23,7 +24,7 @@ export function createTranslationImporter(services: TranslationImportServices): 
   const progressEmitter = createEventEmitter();
   let progress: ImportProgress | null = null;
   let abortController = new AbortController();
-  let lastImportSettled: Promise<unknown> = Promise.resolve();
+  const runInQueue = createTaskQueue();
 
   function setProgress(nextProgress: ImportProgress | null): void {
     progress = nextProgress;
@@ -47,13 +48,11 @@ export function createTranslationImporter(services: TranslationImportServices): 
       abortController.abort();
       abortController = new AbortController();
       const { signal } = abortController;
-      const outcome = lastImportSettled.then(() => runImport(translationId, signal));
-      lastImportSettled = Promise.allSettled([outcome]);
-      return outcome;
+      return runInQueue(() => runImport(translationId, signal));
     },
     async cancelImport() {
       abortController.abort();
-      await lastImportSettled;
+      await runInQueue(async () => {});
     },
     getProgress: () => progress,
     addProgressListener: progressEmitter.addListener,

@@ -43,3 +43,8 @@ export function formatPassageLabel(verseIds: readonly VerseId[]): string {
     })
     .join('');
 }
+
+/** Returns, for example, "John 3:16 · WEB". */
+export function formatCitation(verseId: VerseId, abbreviation: string | undefined): string {
+  return abbreviation ? `${formatVerseLabel(verseId)} · ${abbreviation}` : formatVerseLabel(verseId);
+}

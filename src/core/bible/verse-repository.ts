@@ -22,7 +22,7 @@ export interface Chapter extends ChapterRef {
 export const ABSENT_VERSE_TEXT = 'Not in this translation';
 
 /** Completes a row that was left-joined to `verseText`. */
-export function withDisplayId<Row extends { verseId: VerseId; displayId: VerseId | null }>(
+export function addDisplayId<Row extends { verseId: VerseId; displayId: VerseId | null }>(
   row: Row,
 ): Row & { displayId: VerseId } {
   return { ...row, displayId: row.displayId ?? row.verseId };

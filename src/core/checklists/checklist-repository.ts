@@ -69,7 +69,7 @@ export function countDoneItems({ items }: Checklist): number {
   return items.filter(({ isDone }) => isDone).length;
 }
 
-/** An item that keeps its id keeps its tick. */
+/** An item that keeps its id keeps its check. */
 export async function saveChecklist(
   connection: Connection,
   checklist: WithOptionalId<ChecklistValues>,

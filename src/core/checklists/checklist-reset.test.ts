@@ -6,7 +6,7 @@ import { createTestApp } from '../../../test/create-test-app';
 import { addChecklist } from '../../../test/test-records';
 import { MONDAY, SUNDAY } from '../../lib/local-date';
 
-async function resetAt(app, id, now, timeZone) {
+async function resetChecklistsAt(app, id, now, timeZone) {
   app.clock.setNow(now, timeZone);
   await app.write(resetDueChecklists);
   return app.read(findChecklist, id);
@@ -16,7 +16,7 @@ test('stores the time of the reset', async () => {
   const app = await createTestApp({ now: '2027-01-11T21:00:00-05:00' });
   const id = await addChecklist(app, { recurrence: 'daily', doneTexts: ['Pray'] });
 
-  const checklist = await resetAt(app, id, '2027-01-12T07:15:00-05:00');
+  const checklist = await resetChecklistsAt(app, id, '2027-01-12T07:15:00-05:00');
 
   expect(checklist.lastResetAt).toBe(Date.parse('2027-01-12T07:15:00-05:00'));
 });
@@ -25,15 +25,15 @@ test('never resets a checklist without recurrence', async () => {
   const app = await createTestApp();
   const id = await addChecklist(app, { recurrence: 'none', doneTexts: ['Pack'] });
 
-  expect(countDoneItems(await resetAt(app, id, '2030-01-01T00:00:00Z'))).toBe(1);
+  expect(countDoneItems(await resetChecklistsAt(app, id, '2030-01-01T00:00:00Z'))).toBe(1);
 });
 
 describe.each([
   ['daily', '2027-07-02', '2027-07-01'],
   ['weekly', '2027-07-04', '2027-07-03'],
   ['monthly', '2027-07-01', '2027-06-30'],
-])('a %s checklist ticked in Tokyo on %s at 00:30', (recurrence, tokyoDate, previousDate) => {
-  test('keeps its ticks when the same date begins again in Los Angeles', async () => {
+])('a %s checklist checked in Tokyo on %s at 00:30', (recurrence, tokyoDate, previousDate) => {
+  test('keeps its checks when the same date begins again in Los Angeles', async () => {
     const app = await createTestApp({
       now: `${tokyoDate}T00:30:00+09:00`,
       timeZone: 'Asia/Tokyo',
@@ -41,33 +41,33 @@ describe.each([
     });
     const id = await addChecklist(app, { recurrence, doneTexts: ['Pray'] });
 
-    await resetAt(app, id, `${previousDate}T19:00:00-07:00`, 'America/Los_Angeles');
+    await resetChecklistsAt(app, id, `${previousDate}T19:00:00-07:00`, 'America/Los_Angeles');
 
-    expect(countDoneItems(await resetAt(app, id, `${tokyoDate}T08:00:00-07:00`))).toBe(1);
+    expect(countDoneItems(await resetChecklistsAt(app, id, `${tokyoDate}T08:00:00-07:00`))).toBe(1);
   });
 });
 
-test('keeps ticks and moves the next reset when the week start changes', async () => {
+test('keeps checks and moves the next reset when the week start changes', async () => {
   const app = await createTestApp({ now: '2027-01-10T09:00:00-05:00', weekStart: SUNDAY });
   const id = await addChecklist(app, { recurrence: 'weekly', doneTexts: ['Pray'] });
 
   app.clock.setNow('2027-01-13T09:00:00-05:00');
   await app.write(changeWeekStart, MONDAY);
 
-  expect(await resetAt(app, id, '2027-01-17T09:00:00-05:00')).toMatchObject({
+  expect(await resetChecklistsAt(app, id, '2027-01-17T09:00:00-05:00')).toMatchObject({
     nextResetDate: '2027-01-18',
     items: [{ isDone: true }],
   });
 });
 
-test('keeps ticks and moves the next reset when the recurrence changes', async () => {
+test('keeps checks and moves the next reset when the recurrence changes', async () => {
   const app = await createTestApp({ now: '2027-01-02T09:00:00-05:00' });
   const id = await addChecklist(app, { recurrence: 'monthly', doneTexts: ['Pray'] });
-  const { title, items } = await resetAt(app, id, '2027-01-12T09:00:00-05:00');
+  const { title, items } = await resetChecklistsAt(app, id, '2027-01-12T09:00:00-05:00');
 
   await app.write(saveChecklist, { id, title, items, projectId: null, recurrence: 'daily' });
 
-  expect(await resetAt(app, id, '2027-01-12T10:00:00-05:00')).toMatchObject({
+  expect(await resetChecklistsAt(app, id, '2027-01-12T10:00:00-05:00')).toMatchObject({
     nextResetDate: '2027-01-13',
     items: [{ isDone: true }],
   });
@@ -76,11 +76,11 @@ test('keeps ticks and moves the next reset when the recurrence changes', async (
 test('resets on the next day after the clock was set to 2030 and back', async () => {
   const app = await createTestApp({ now: '2027-01-12T09:00:00-05:00' });
   const id = await addChecklist(app, { recurrence: 'daily', openTexts: ['Pray'] });
-  await resetAt(app, id, '2030-01-12T09:00:00-05:00');
-  const { items } = await resetAt(app, id, '2027-01-12T09:05:00-05:00');
+  await resetChecklistsAt(app, id, '2030-01-12T09:00:00-05:00');
+  const { items } = await resetChecklistsAt(app, id, '2027-01-12T09:05:00-05:00');
   await app.write(setChecklistItemDone, { id: items[0].id, isDone: true });
 
-  expect(countDoneItems(await resetAt(app, id, '2027-01-13T07:00:00-05:00'))).toBe(0);
+  expect(countDoneItems(await resetChecklistsAt(app, id, '2027-01-13T07:00:00-05:00'))).toBe(0);
 });
 
 function getNaivePeriod(instant, recurrence, weekStart, timeZone) {
@@ -123,7 +123,7 @@ test.each(['daily', 'weekly', 'monthly'])(
           for (const { elapsedHours, timeZone } of visits) {
             const now = app.clock.getNow() + elapsedHours * 3_600_000;
             const period = getNaivePeriod(now, recurrence, weekStart, timeZone);
-            const { items } = await resetAt(app, id, new Date(now).toISOString(), timeZone);
+            const { items } = await resetChecklistsAt(app, id, new Date(now).toISOString(), timeZone);
 
             expect(items[0].isDone).toBe(period <= latestPeriod);
             if (period > latestPeriod) latestPeriod = period;

@@ -57,7 +57,7 @@ export async function resetDueChecklists(connection: Connection, { now, today }:
   }
 }
 
-/** Moves the next reset of every weekly checklist to the new week start. Ticks of the current week stay. */
+/** Moves the next reset of every weekly checklist to the new week start. Checks of the current week stay. */
 export async function changeWeekStart(
   connection: Connection,
   weekStart: Weekday,

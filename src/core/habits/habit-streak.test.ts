@@ -141,14 +141,14 @@ function calculateNaiveStreaks({ schedules, checkDates, skipDates }, today) {
 test.each(['America/New_York', 'Europe/London', 'Australia/Lord_Howe', 'Pacific/Kiritimati'])(
   'agrees with a day-by-day calculation in %s',
   async (timeZone) => {
-    const dayOffsets = (maxLength) =>
+    const createDayOffsetsArbitrary = (maxLength) =>
       fc.uniqueArray(fc.integer({ min: -150, max: 1 }), { minLength: 1, maxLength });
     const scenarios = fc.record({
       now: fc.date({ min: new Date('2027-01-01'), max: new Date('2028-01-01'), noInvalidDate: true }),
-      scheduleOffsets: dayOffsets(3),
+      scheduleOffsets: createDayOffsetsArbitrary(3),
       weekdaySets: fc.array(fc.subarray(ALL_WEEKDAYS, { minLength: 1 }), { minLength: 3, maxLength: 3 }),
-      missedOffsets: dayOffsets(6),
-      skipOffsets: dayOffsets(10),
+      missedOffsets: createDayOffsetsArbitrary(6),
+      skipOffsets: createDayOffsetsArbitrary(10),
     });
 
     await fc.assert(

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import type { Connection } from '../../db/database';
+import { insertRows } from '../../db/insert-rows';
 import { yieldToEventLoop } from '../../lib/event-loop';
 import type { LocalDate } from '../../lib/local-date';
 import { listPassagePreviews, type PassagePreview } from '../references/passage';
@@ -30,7 +31,7 @@ export async function replaceCitations(connection: Connection, entries: CitingEn
       entries.map(({ date }) => date),
     )
     .execute();
-  if (rows.length > 0) await connection.insertInto('journalCitation').values(rows).execute();
+  await insertRows(connection, 'journalCitation', rows);
 }
 
 /** Derives the citations of every entry, after the entries were written in bulk. */

@@ -1,10 +1,6 @@
 import { createEventEmitter, type Unsubscribe } from '../../lib/event-emitter';
-import { MS_PER_MINUTE } from '../../lib/local-date';
 import type { Services } from '../../services/services';
 import type { PreferenceStore } from '../preferences/preference-store';
-
-/** A system screen that stays open longer than this counts as leaving the app. */
-const MAX_SUSPENSION_MS = 2 * MS_PER_MINUTE;
 
 export interface JournalLock {
   isLocked: () => boolean;
@@ -13,20 +9,17 @@ export interface JournalLock {
   authorize: (reason: string) => Promise<boolean>;
   /** Authenticates first. A device without a passcode cannot enable the lock. */
   setEnabled: (isEnabled: boolean) => Promise<'changed' | 'cancelled' | 'noPasscode'>;
-  /** Called when the app goes to the background. */
+  /** Called when the app goes to the background. A prompt that caused this still unlocks when it succeeds. */
   relock: () => void;
-  /** Suspends `relock` for a prompt, picker or share sheet, which Android reports as the background. */
-  runWithoutRelocking: <Result>(operation: () => Promise<Result>) => Promise<Result>;
 }
 
 export function createJournalLock(
-  { authentication, clock }: Pick<Services, 'authentication' | 'clock'>,
+  { authentication }: Pick<Services, 'authentication'>,
   preferenceStore: PreferenceStore,
 ): JournalLock {
   const changeEmitter = createEventEmitter();
   const isEnabled = (): boolean => preferenceStore.getPreferences().isJournalLockEnabled;
   let isAuthenticated = false;
-  let suspensionCount = 0;
   preferenceStore.addChangeListener(changeEmitter.emit);
 
   function setAuthenticated(value: boolean): void {
@@ -34,22 +27,9 @@ export function createJournalLock(
     changeEmitter.emit();
   }
 
-  async function runWithoutRelocking<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const startedAt = clock.getNow();
-    suspensionCount++;
-    try {
-      return await operation();
-    } finally {
-      suspensionCount--;
-      if (clock.getNow() - startedAt > MAX_SUSPENSION_MS) setAuthenticated(false);
-    }
-  }
-
   async function authenticate(reason: string): Promise<boolean> {
     // An owner who has removed the device's passcode must not be locked out.
-    const isOwner =
-      !(await authentication.hasPasscode()) ||
-      (await runWithoutRelocking(() => authentication.authenticate(reason)));
+    const isOwner = !(await authentication.hasPasscode()) || (await authentication.authenticate(reason));
     if (isOwner) setAuthenticated(true);
     return isOwner;
   }
@@ -65,9 +45,6 @@ export function createJournalLock(
       await preferenceStore.updatePreferences({ isJournalLockEnabled });
       return 'changed';
     },
-    relock() {
-      if (suspensionCount === 0) setAuthenticated(false);
-    },
-    runWithoutRelocking,
+    relock: () => setAuthenticated(false),
   };
 }

@@ -12,7 +12,7 @@ export interface PrayerRequest extends PrayerValues {
   createdOn: LocalDate;
   answeredOn: LocalDate | null;
   answerNote: string;
-  /** The latest date, up to today, on which it was ticked. */
+  /** The latest date, up to today, on which it was checked. */
   lastPrayedOn: LocalDate | null;
 }
 
@@ -84,7 +84,7 @@ export async function savePrayerRequest(
   return id;
 }
 
-/** Ticks or unticks requests for today. Ticking the last due one counts as praying through the list. */
+/** Checks or unchecks requests for today. Checking the last due one counts as praying through the list. */
 export async function setRequestsPrayed(
   connection: Connection,
   { requestIds, isPrayed }: { requestIds: string[]; isPrayed: boolean },

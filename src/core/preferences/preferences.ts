@@ -13,7 +13,7 @@ export const preferencesSchema = z.object({
   showsWordsOfJesusInRed: z.boolean().catch(true),
   lastReadVerseId: z.number().nullable().catch(null),
   lastExportedAt: z.number().nullable().catch(null),
-  /** When the Dashboard starts to suggest an export. Null while there are no unexported changes. */
+  /** When the Dashboard starts to suggest an export. Any commit in the running app sets it if it is null. */
   exportReminderAt: z.number().nullable().catch(null),
   /** Editor text that the database did not accept, because it was too long or the write failed. */
   drafts: z.record(z.string(), draftSchema).catch({}),

@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { createRequiredTextSchema } from '../validation/field-schemas';
 
+export const MAX_PROJECT_NAME_LENGTH = 60;
+
 export const PROJECT_COLOURS = [
   { name: 'Green', value: '#4F8A6E' },
   { name: 'Terracotta', value: '#C9774D' },
@@ -14,7 +16,7 @@ export const PROJECT_COLOURS = [
 ] as const;
 
 export const projectValuesSchema = z.object({
-  name: createRequiredTextSchema('Enter a name.', 60),
+  name: createRequiredTextSchema('Enter a name.', MAX_PROJECT_NAME_LENGTH),
   colour: z.string().regex(/^#[0-9A-F]{6}$/i),
 });
 

@@ -75,11 +75,7 @@ export async function listPlanDays(
   return rows.map((row) => ({ ...row, chapterIds: JSON.parse(row.chapterIds) }));
 }
 
-export async function findPlanDay(
-  connection: Connection,
-  planId: string,
-  day: number,
-): Promise<PlanDay | null> {
+async function findPlanDay(connection: Connection, planId: string, day: number): Promise<PlanDay | null> {
   return (await listPlanDays(connection, { planId, day }))[0] ?? null;
 }
 

@@ -5,6 +5,7 @@ import { divideIntoDays, listChapterIds } from './reading-schedule';
 import { parseAmount, THOUSANDTHS_PER_UNIT } from '../../lib/amount';
 import type { Formatter } from '../../lib/formatter';
 import { getBook } from '../bible/books';
+import { MAX_TITLE_LENGTH } from '../validation/field-schemas';
 
 export interface CustomPlanFormValues {
   title: string;
@@ -39,7 +40,7 @@ export function createCustomPlanSchema(
 ): z.ZodType<NewReadingPlan, CustomPlanFormValues> {
   return z
     .object({
-      title: z.string().trim().max(120, 'Use at most 120 characters.'),
+      title: z.string().trim().max(MAX_TITLE_LENGTH, `Use at most ${MAX_TITLE_LENGTH} characters.`),
       books: z.array(z.number()).min(1, 'Choose at least one book.'),
       dayCount: createCountSchema(formatter, Infinity, 'Enter a whole number of days, such as 30.'),
     })

@@ -34,7 +34,7 @@ async function listPendingDays(
   return pendingDays;
 }
 
-/** A chapter that a plan is waiting for counts as unread, even if it was read in an earlier year. */
+/** A chapter in a plan's `nextDay` counts as unread, even if it was read in an earlier year. */
 export async function isChapterRead(
   connection: Connection,
   chapterId: ChapterId,

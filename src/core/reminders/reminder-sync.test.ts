@@ -34,7 +34,7 @@ describe('habit reminders', () => {
     return { app, habitId };
   }
 
-  test('stays silent until Wednesday when a Mon/Wed/Fri habit is checked on Monday morning', async () => {
+  test('schedules no reminder until Wednesday when a Mon/Wed/Fri habit is checked on Monday morning', async () => {
     const { app } = await createAppWithMondayCheck();
 
     expect((await syncAndListLocalTimes(app)).slice(0, 2)).toEqual(['2027-01-13 20:00', '2027-01-15 20:00']);
@@ -49,7 +49,7 @@ describe('habit reminders', () => {
     expect((await syncAndListLocalTimes(app))[0]).toBe('2027-01-11 20:00');
   });
 
-  test('stays silent on rest days', async () => {
+  test('schedules no reminder on rest days', async () => {
     const app = await createTestApp({ now: '2027-01-12T09:00:00-05:00' });
     const habitId = await addHabit(app, { reminderTime: '20:00' });
     await app.write(addHabitSkips, { habitId, startDate: '2027-01-12', endDate: '2027-06-30' });

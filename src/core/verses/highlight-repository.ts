@@ -1,7 +1,7 @@
 import type { Connection } from '../../db/database';
 import type { HighlightColour } from '../../db/schema/bible-schema';
 import type { VerseId } from '../bible/verse-ref';
-import { type Verse, withDisplayId } from '../bible/verse-repository';
+import { type Verse, addDisplayId } from '../bible/verse-repository';
 import type { WriteContext } from '../time/write-context';
 
 export const HIGHLIGHT_COLOURS = ['yellow', 'green', 'blue', 'rose'] as const satisfies HighlightColour[];
@@ -23,7 +23,7 @@ export async function listHighlightedVerses(
     .orderBy('highlight.verseId')
     .limit(limit)
     .execute();
-  return rows.map(withDisplayId);
+  return rows.map(addDisplayId);
 }
 
 /** A null `colour` removes the highlights. */

@@ -1,7 +1,7 @@
 import type { Connection } from '../../db/database';
 import type { Tables } from '../../db/tables';
 import type { VerseId } from '../bible/verse-ref';
-import { type Verse, withDisplayId } from '../bible/verse-repository';
+import { type Verse, addDisplayId } from '../bible/verse-repository';
 import { getSettings, updateSettings } from '../settings/settings-repository';
 import type { WriteContext } from '../time/write-context';
 
@@ -39,7 +39,7 @@ export async function listNotes(
     .select(['displayId', 'text'])
     .orderBy('updatedAt', 'desc')
     .limit(limit);
-  return (await (id ? query.where('id', '=', id) : query).execute()).map(withDisplayId);
+  return (await (id ? query.where('id', '=', id) : query).execute()).map(addDisplayId);
 }
 
 /** A blank `body` deletes the note; the result is then what `restoreNote` needs. */

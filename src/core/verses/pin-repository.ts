@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { Connection } from '../../db/database';
 import type { VerseId } from '../bible/verse-ref';
-import { type Verse, withDisplayId } from '../bible/verse-repository';
+import { type Verse, addDisplayId } from '../bible/verse-repository';
 import type { WriteContext } from '../time/write-context';
 
 export interface PinnedVerse extends Verse {
@@ -16,7 +16,7 @@ export async function listPinnedVerses(connection: Connection): Promise<PinnedVe
     .select(['id', 'pin.verseId', 'displayId', 'text'])
     .orderBy('sortOrder')
     .execute();
-  return rows.map(withDisplayId);
+  return rows.map(addDisplayId);
 }
 
 export async function isVersePinned(connection: Connection, verseId: VerseId): Promise<boolean> {

@@ -11,7 +11,7 @@ import type {
   WidgetSnapshot,
 } from '../../services/widget-service';
 import { getDailyVerseId } from '../bible/daily-verse';
-import { formatVerseLabel } from '../bible/verse-ref';
+import { formatCitation, formatVerseLabel } from '../bible/verse-ref';
 import { getHabitDayStatus } from '../habits/habit-history';
 import { isScheduledOn } from '../habits/habit-schedule';
 import { getNotePath, getVersePath } from '../links/routes';
@@ -30,7 +30,7 @@ export async function readWidgetSnapshot(
 }
 
 /** Returns the content of the iOS widgets, the Android widgets and their preview in Settings. */
-export function buildWidgetSnapshot(sources: WidgetSources, { today, timeZone }: CurrentDay): WidgetSnapshot {
+function buildWidgetSnapshot(sources: WidgetSources, { today, timeZone }: CurrentDay): WidgetSnapshot {
   const buildDay = (date: LocalDate): WidgetDay => ({
     startsAt: getStartOfDay(date, timeZone),
     verse: buildVerseContent(sources, date),
@@ -46,10 +46,10 @@ export function buildWidgetSnapshot(sources: WidgetSources, { today, timeZone }:
 function buildVerseContent({ translation, dailyVerses }: WidgetSources, date: LocalDate): VerseWidgetContent {
   const verseId = getDailyVerseId(date);
   const verse = dailyVerses.find((dailyVerse) => dailyVerse.verseId === verseId);
-  const reference = formatVerseLabel(verse?.displayId ?? verseId);
+  const displayId = verse?.displayId ?? verseId;
   return {
-    reference,
-    citation: translation ? `${reference} · ${translation.abbreviation}` : reference,
+    reference: formatVerseLabel(displayId),
+    citation: formatCitation(displayId, translation?.abbreviation),
     text: verse?.text ?? '',
     path: translation ? getVersePath(verseId, 'bible') : '/bible',
   };

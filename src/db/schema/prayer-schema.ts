@@ -12,7 +12,7 @@ export interface PrayerTables {
     answeredOn: LocalDate | null;
     answerNote: string;
   };
-  /** The request was ticked as prayed on `date`. */
+  /** The request was checked as prayed on `date`. */
   prayerCheck: { requestId: string; date: LocalDate };
   /** The devotional flow was finished on `date`. */
   devotionalCompletion: { date: LocalDate };

@@ -209,7 +209,7 @@ describe('the habit button', () => {
     expect(renderWidget(app, 'TodayHabits', 'systemMedium').texts).toContain('0/2');
   });
 
-  test('makes room for the next unchecked habit when not all fit', async () => {
+  test('shows the next unchecked habit when not all fit', async () => {
     const app = await createSyncedApp({ habitTitles: ['A', 'B', 'C', 'D', 'E'] });
 
     renderWidget(app, 'TodayHabits', 'systemMedium').pressHabit('A');

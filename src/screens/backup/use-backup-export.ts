@@ -1,4 +1,6 @@
 import { useProgressAction } from './use-progress-action';
+import { MAX_BACKUP_MEGABYTES } from '../../core/backup/backup-archive';
+import { BackupError } from '../../core/backup/backup-error';
 import { exportBackup, type ExportedBackup } from '../../core/backup/backup-export';
 import { recordExport } from '../../core/backup/export-reminder';
 import { useServices } from '../../hooks/use-services';
@@ -28,11 +30,16 @@ export function useBackupExport(): BackupExport {
       await recordExport(services, backup.exportedAt);
       showToast('Your data is exported');
     },
-    { errorMessage: 'The export didn’t finish. Check that your phone has free space, then try again.' },
+    {
+      errorMessage: (error) =>
+        error instanceof BackupError
+          ? `Your data is over ${MAX_BACKUP_MEGABYTES} MB, more than one backup can hold.`
+          : 'The export didn’t finish. Check that your phone has free space, then try again.',
+    },
   );
 
   async function sendToShareSheet({ fileName, bytes }: ExportedBackup): Promise<boolean> {
-    await journalLock.runWithoutRelocking(() => files.shareZip(fileName, bytes));
+    await files.shareZip(fileName, bytes);
     const answer = await dialogs.showDialog({
       title: 'Did you keep the file?',
       message: 'The app can’t tell whether it was saved or sent.',
@@ -46,10 +53,6 @@ export function useBackupExport(): BackupExport {
     percent,
     exportToShareSheet: () => start(sendToShareSheet),
     exportToDirectory:
-      saveZipToDirectory &&
-      (() =>
-        start(({ fileName, bytes }) =>
-          journalLock.runWithoutRelocking(() => saveZipToDirectory(fileName, bytes)),
-        )),
+      saveZipToDirectory && (() => start(({ fileName, bytes }) => saveZipToDirectory(fileName, bytes))),
   };
 }

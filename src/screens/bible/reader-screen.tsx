@@ -73,7 +73,7 @@ function ChapterReader({ chapterRef, verseId, isPushed }: ChapterReaderProps): R
   );
 
   const openedVerseId = verseId ?? toVerseId({ ...chapterRef, verse: 1 });
-  // Looking a verse up from another screen does not move the place that "Continue reading" returns to.
+  // Looking a verse up from another screen does not change `lastReadVerseId`.
   const tracksPosition = !isPushed || verseId === undefined;
   useEffect(() => {
     if (tracksPosition) updatePreferences({ lastReadVerseId: openedVerseId });

@@ -44,7 +44,7 @@ test('opens one screen on a double tap', async () => {
   expect(screen.getByText('Verse of the day')).toBeVisible();
 });
 
-test('brings back a deadline that was marked as done with Undo', async () => {
+test('reopens a deadline that was marked as done with Undo', async () => {
   const app = await createTestApp();
   await addDeadline(app, { title: 'Send the rota' });
   await renderApp(app);
@@ -68,7 +68,7 @@ describe('open from 23:58 to 00:01', () => {
     expect(screen.getByText('Psalm 119:165 · WEB')).toBeVisible();
   });
 
-  test('starts the habits again', async () => {
+  test('shows the habits unchecked', async () => {
     const app = await createTestApp({ now });
     await addHabit(app, { title: 'Pray', checkDates: ['2027-01-12'] });
     await renderApp(app);

@@ -172,7 +172,7 @@ describe('checklists', () => {
     ]);
   });
 
-  test('moves an item with its tick by accessibility action', async () => {
+  test('moves an item with its check by accessibility action', async () => {
     const app = await createTestApp();
     const id = await addChecklist(app, { doneTexts: ['Read'], openTexts: ['Pray'] });
     await renderApp(app, `/checklists/form?id=${id}`);

@@ -5,7 +5,7 @@ import { enterText, pressButton, pressControl, renderApp } from '../../../test/r
 import { addPrayerRequest, addProject } from '../../../test/test-records';
 import { FRIDAY } from '../../lib/local-date';
 
-test('ticks a new request as prayed', async () => {
+test('checks a new request as prayed', async () => {
   await renderApp(await createTestApp(), '/journal?segment=prayers');
   await pressButton('Add a request');
   await enterText('Title', 'Work for Tom');

@@ -41,7 +41,7 @@ function ReadingPlanDetail({ plan }: { plan: PlanWithDays }): ReactNode {
   const { formatCount } = useFormatter();
   const menuActions = usePlanActions(plan);
   const hideableDayCount = Math.max(0, (plan.nextDay?.day ?? 1) - 1 - VISIBLE_READ_DAY_COUNT);
-  // It never grows while the screen is open, so ticking a day does not move the rows.
+  // It never grows while the screen is open, so checking a day does not move the rows.
   const [maxHiddenDayCount, setMaxHiddenDayCount] = useState(hideableDayCount);
   const hiddenDayCount = Math.min(maxHiddenDayCount, hideableDayCount);
 

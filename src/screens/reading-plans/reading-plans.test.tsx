@@ -82,7 +82,7 @@ test('advances when the reading is marked as read', async () => {
   expect(await screen.findByText('Day 3 of 3')).toBeVisible();
 });
 
-test('returns to a day that is unticked', async () => {
+test('returns to a day that is unchecked', async () => {
   await renderPlanAtDay2();
 
   await pressControl('checkbox', 'John 2');

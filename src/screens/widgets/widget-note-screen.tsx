@@ -37,7 +37,7 @@ export function WidgetNoteScreen(): ReactNode {
     renderOption(id, formatVerseLabel(displayId), createExcerpt(body, MAX_EXCERPT_LENGTH)),
   );
   const placeholder = (
-    <PlaceholderRow key="empty" text="No notes yet. Touch and hold a verse in the Bible to write one." />
+    <PlaceholderRow key="empty" text="No notes yet. Tap a verse in the Bible to write one." />
   );
 
   return (

@@ -4,6 +4,7 @@ import type { BackupEntity } from './backup-entity';
 import type { Tables } from '../../../db/tables';
 import { countDaysBetween } from '../../../lib/local-date';
 import { fromWeekdayMask } from '../../../lib/weekday-mask';
+import { habitValuesSchema } from '../../habits/habit-values';
 import { localTimeSchema } from '../../validation/field-schemas';
 import { booleanField, dateField, idField, requiredTextField, weekdaysField } from '../backup-fields';
 
@@ -17,7 +18,7 @@ export const habitEntity: BackupEntity<'habit'> = {
       // Repeats the latest HabitSchedule, so it has no column.
       weekdays: weekdaysField,
       reminderTime: localTimeSchema.nullable(),
-      autoCheckTrigger: z.enum(['reading', 'journal', 'prayer']).nullable(),
+      autoCheckTrigger: habitValuesSchema.shape.autoCheckTrigger,
       order: z.int(),
       createdAt: dateField,
       archived: booleanField,

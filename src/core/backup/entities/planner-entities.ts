@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import type { BackupEntity } from './backup-entity';
 import { countCharacters } from '../../../lib/text';
-import { projectValuesSchema } from '../../projects/project-values';
+import { checklistValuesSchema } from '../../checklists/checklist-values';
+import { MAX_PROJECT_NAME_LENGTH, projectValuesSchema } from '../../projects/project-values';
+import { MAX_TITLE_LENGTH } from '../../validation/field-schemas';
 import {
   amountField,
   booleanField,
@@ -19,7 +21,7 @@ export const projectEntity: BackupEntity<'project'> = {
   name: 'Project',
   recordSchema: z.strictObject({
     id: idField,
-    name: requiredTextField.refine((name) => countCharacters(name) <= 60),
+    name: requiredTextField.refine((name) => countCharacters(name) <= MAX_PROJECT_NAME_LENGTH),
     colour: projectValuesSchema.shape.colour,
     createdAt: instantField,
     archived: booleanField,
@@ -34,7 +36,7 @@ export const goalEntity: BackupEntity<'goal'> = {
     .strictObject({
       id: idField,
       projectId: idField.nullable(),
-      title: requiredTextField.refine((title) => countCharacters(title) <= 120),
+      title: requiredTextField.refine((title) => countCharacters(title) <= MAX_TITLE_LENGTH),
       description: textField,
       target: amountField.pipe(z.int().positive()),
       unit: textField,
@@ -85,7 +87,7 @@ export const checklistEntity: BackupEntity<'checklist'> = {
       id: idField,
       projectId: idField.nullable(),
       title: requiredTextField,
-      recurrence: z.enum(['none', 'daily', 'weekly', 'monthly']),
+      recurrence: checklistValuesSchema.shape.recurrence,
       lastResetAt: instantField,
       nextResetDate: dateField.nullable(),
       createdAt: instantField,
