@@ -33,6 +33,11 @@ textarea {
   field-sizing: content;
 }
 
+/* Stands in for `textBreakStrategy` and `lineBreakStrategyIOS` on centred headings. */
+h1[style*='text-align: center'] {
+  text-wrap: balance;
+}
+
 /* Gives react-native-web's switch the shape of a phone's: its frame, its track and its thumb. */
 div:has(> input[role='switch']) {
   width: 50px !important;

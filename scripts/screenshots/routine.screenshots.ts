@@ -10,6 +10,7 @@ test('devotional flow', async ({ page }) => {
   }
   await captureScreen(page, 'devotional-journal');
   await pressButton(page, 'Done');
+  await page.getByText('Finished for today').waitFor();
   await captureScreen(page, 'dashboard-devotional-finished');
 });
 

@@ -33,5 +33,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -4,6 +4,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '../ui/button';
+import type { ButtonVariant } from '../ui/button-variants';
 import { CardList } from '../ui/card';
 import { IconButton } from '../ui/icon-button';
 import { ListRow } from '../ui/list-row';
@@ -23,23 +24,38 @@ interface ItemActionsProps {
 
 /** The Edit button and the menu in the top bar of a detail screen. */
 export function ItemActions({ editPath, menuActions }: ItemActionsProps): ReactNode {
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
     <>
       {editPath !== undefined && (
         <Button size="small" variant="muted" label="Edit" onPress={() => router.navigate(editPath)} />
       )}
-      <IconButton icon={Ellipsis} label="More" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && (
-        <Sheet title="More" onClose={() => setIsMenuOpen(false)}>
+      <MenuButton icon={Ellipsis} label="More" actions={menuActions} />
+    </>
+  );
+}
+
+interface MenuButtonProps {
+  icon: LucideIcon;
+  label: string;
+  variant?: ButtonVariant;
+  actions: MenuAction[];
+}
+
+export function MenuButton({ actions, ...props }: MenuButtonProps): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton {...props} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <Sheet title={props.label} onClose={() => setIsOpen(false)}>
           <CardList>
-            {menuActions.map(({ onPress, ...action }) => (
+            {actions.map(({ onPress, ...action }) => (
               <ListRow
                 key={action.title}
                 {...action}
                 trailing={null}
                 onPress={() => {
-                  setIsMenuOpen(false);
+                  setIsOpen(false);
                   onPress();
                 }}
               />

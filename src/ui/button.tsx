@@ -53,6 +53,8 @@ export function Button({
           align="center"
           isCompact={isSmall}
           numberOfLines={isSmall ? 1 : undefined}
+          // Keeps the chapter number of a long book name.
+          ellipsizeMode="middle"
           style={styles.label}
         >
           {label}

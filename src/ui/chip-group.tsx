@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './button';
 import { ColorDot } from './color-dot';
 import { Row } from './stack';
+import { useColors } from './theme';
 import { sizes, spacing } from './tokens';
 
 export interface ChipOption<Value> {
@@ -32,6 +33,7 @@ export function ChipGroup<Value extends string | number | null>({
   onChange,
   isScrollable,
 }: ChipGroupProps<Value>): ReactNode {
+  const colors = useColors();
   const chips = (
     <Row role="radiogroup" aria-label={label} wrap={!isScrollable} style={styles.chips}>
       {options.map((option) => (
@@ -43,7 +45,11 @@ export function ChipGroup<Value extends string | number | null>({
           variant={option.value === value ? 'primary' : 'muted'}
           label={option.label}
           icon={option.icon}
-          leading={option.dotColor !== undefined && <ColorDot color={option.dotColor} />}
+          leading={
+            option.dotColor !== undefined && (
+              <ColorDot color={option.value === value ? colors.onPrimary : option.dotColor} />
+            )
+          }
           onPress={() => onChange(option.value)}
         />
       ))}

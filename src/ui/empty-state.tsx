@@ -1,14 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { ArchIllustration } from './arch-illustration';
 import { Button, type ButtonProps } from './button';
-import { LandscapeBackground } from './landscape-background';
 import { Column } from './stack';
 import { Text } from './text';
-import { radii, spacing } from './tokens';
+import { spacing } from './tokens';
 import type { DayPeriod } from '../lib/day-period';
-
-const ARCH_WIDTH = 148;
 
 export interface EmptyStateProps {
   title: string;
@@ -29,11 +27,16 @@ export function EmptyState({
 }: EmptyStateProps): ReactNode {
   return (
     <Column gap="xl" align="center" justify="center" style={styles.container}>
-      <View style={styles.arch}>
-        <LandscapeBackground period={period} hillHeight={74} />
-      </View>
+      <ArchIllustration period={period} width={148} />
       <Column gap="sm" style={styles.texts}>
-        <Text variant="title" role="heading" align="center">
+        <Text
+          variant="title"
+          role="heading"
+          textBreakStrategy="balanced"
+          lineBreakStrategyIOS="push-out"
+          maxFontSizeMultiplier={1.6}
+          align="center"
+        >
           {title}
         </Text>
         {message !== undefined && (
@@ -50,13 +53,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingTop: spacing.lg, paddingBottom: spacing.xxxl },
-  arch: {
-    width: ARCH_WIDTH,
-    height: 176,
-    borderRadius: radii.card,
-    borderTopLeftRadius: ARCH_WIDTH / 2,
-    borderTopRightRadius: ARCH_WIDTH / 2,
-    overflow: 'hidden',
-  },
+
   texts: { width: '100%', maxWidth: 290 },
 });

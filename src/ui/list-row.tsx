@@ -42,7 +42,8 @@ export function ListRow({
   const hasChevron = trailing === undefined && props.onPress;
   const content = (
     <>
-      {leading} {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />}
+      {leading && <View style={styles.leading}>{leading}</View>}{' '}
+      {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <Row fill wrap justify="space-between" style={styles.texts}>
         <View style={styles.titles}>
           <Text
@@ -87,5 +88,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   texts: { columnGap: spacing.sm, paddingVertical: 10 },
+  leading: { paddingVertical: spacing.md },
   titles: { flexShrink: 1 },
 });

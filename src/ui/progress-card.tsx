@@ -5,7 +5,6 @@ import { Card } from './card';
 import { ProgressBar } from './progress-bar';
 import { Column, Row } from './stack';
 import { Text } from './text';
-import { spacing } from './tokens';
 
 interface ProgressCardProps {
   title: string;
@@ -27,11 +26,11 @@ export function ProgressCard({
   return (
     <Card onPress={onPress}>
       <Column gap="md">
-        <Row wrap justify="space-between" style={styles.texts}>
+        <Row gap="md" align="baseline">
           <Text weight="medium" style={styles.title}>
             {title}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" align="right" style={styles.detail}>
             {detail}
           </Text>
         </Row>
@@ -43,6 +42,6 @@ export function ProgressCard({
 }
 
 const styles = StyleSheet.create({
-  texts: { columnGap: spacing.md },
-  title: { flexShrink: 1 },
+  title: { flex: 1, minWidth: 0 },
+  detail: { maxWidth: '45%' },
 });

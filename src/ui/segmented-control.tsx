@@ -62,7 +62,7 @@ export function SegmentedControl<Value extends string>({
               <View
                 style={[
                   styles.thumb,
-                  isSelected && { backgroundColor: colors.surface, borderColor: colors.border },
+                  isSelected && { backgroundColor: colors.surfaceSelected, borderColor: colors.border },
                 ]}
               >
                 <Text

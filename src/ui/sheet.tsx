@@ -69,6 +69,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     >
       <BottomSheetScrollView>
         <Column
+          gap="sm"
           role="dialog"
           aria-modal
           aria-label={title}

@@ -11,8 +11,9 @@ export interface ReaderState {
   lineHeight: number;
   showsWordsOfJesusInRed: boolean;
   annotations: VerseAnnotations;
-  /** The selected verses, or the verse that a link has just opened. */
-  emphasizedVerseIds: readonly VerseId[];
+  selectedVerseIds: readonly VerseId[];
+  /** The verse that a link has just opened. */
+  linkedVerseId: VerseId | undefined;
   onPressVerse: (verse: ChapterVerse) => void;
   /** Enables the buttons beside a chapter's number. */
   onOpenChapter?: (chapter: ChapterRef) => void;

@@ -76,12 +76,12 @@ function AdjacentChapterButton({
 }
 
 function VerseRow({ verse }: { verse: ChapterVerse }): ReactNode {
-  const { annotations, emphasizedVerseIds, onPressVerse } = useReaderState();
+  const { annotations, selectedVerseIds, onPressVerse } = useReaderState();
   const { hasNote, highlight } = annotations[verse.verseId] ?? {};
   return (
     <Touchable
       style={styles.verseRow}
-      accessibilityState={{ selected: emphasizedVerseIds.includes(verse.verseId) }}
+      accessibilityState={{ selected: selectedVerseIds.includes(verse.verseId) }}
       accessibilityHint={[hasNote && 'Has a note', highlight && `Highlighted in ${highlight}`]
         .filter(Boolean)
         .join('. ')}

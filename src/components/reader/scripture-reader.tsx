@@ -60,9 +60,9 @@ export function ScriptureReader({
       ),
     ) ?? {};
 
-  const [linkedVerseIds, setLinkedVerseIds] = useState(initialVerseId === undefined ? [] : [initialVerseId]);
+  const [linkedVerseId, setLinkedVerseId] = useState(initialVerseId);
   useEffect(() => {
-    const timeout = setTimeout(() => setLinkedVerseIds([]), LINK_EMPHASIS_MS);
+    const timeout = setTimeout(() => setLinkedVerseId(undefined), LINK_EMPHASIS_MS);
     return () => clearTimeout(timeout);
   }, []);
 
@@ -71,8 +71,8 @@ export function ScriptureReader({
     lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO),
     showsWordsOfJesusInRed,
     annotations,
-    emphasizedVerseIds:
-      selectedVerses.length > 0 ? selectedVerses.map(({ verseId }) => verseId) : linkedVerseIds,
+    selectedVerseIds: selectedVerses.map(({ verseId }) => verseId),
+    linkedVerseId,
     onPressVerse: pressVerse,
     onOpenChapter,
   };

@@ -22,9 +22,10 @@ interface SegmentTextProps {
 /** Inline content, which inherits the font of the enclosing block. */
 export function SegmentText({ segment, showsNumber, isPressable }: SegmentTextProps): ReactNode {
   const colors = useColors();
-  const { annotations, emphasizedVerseIds, fontSize, onPressVerse } = useReaderState();
+  const { annotations, selectedVerseIds, linkedVerseId, fontSize, onPressVerse } = useReaderState();
   const { verse, runs, isVerseEnd } = segment;
   const { hasNote, highlight } = annotations[verse.verseId] ?? {};
+  const isSelected = selectedVerseIds.includes(verse.verseId);
   const selectVerse = isPressable ? () => onPressVerse(verse) : undefined;
   const number = String(toVerseRef(verse.displayId).verse).replace(/\d/g, (digit) =>
     SUPERSCRIPT_DIGITS.charAt(Number(digit)),
@@ -40,8 +41,8 @@ export function SegmentText({ segment, showsNumber, isPressable }: SegmentTextPr
       <InlineText
         style={[
           verse.text === null && [styles.italic, { color: colors.textSecondary }],
-          emphasizedVerseIds.includes(verse.verseId) &&
-            (highlight ? styles.underlined : { backgroundColor: colors.border }),
+          isSelected && styles.underlined,
+          (isSelected || verse.verseId === linkedVerseId) && { backgroundColor: colors.border },
           highlight && { backgroundColor: colors[`${highlight}Highlight`] },
         ]}
       >

@@ -1,4 +1,5 @@
 import { interleaveChapters, listChapterIds } from './reading-schedule';
+import type { DayPeriod } from '../../lib/day-period';
 import type { ChapterId } from '../bible/books';
 
 export interface ReadingPlanTemplate {
@@ -6,6 +7,8 @@ export interface ReadingPlanTemplate {
   title: string;
   description: string;
   dayCount: number;
+  /** Selects the palette of the plan's illustration. */
+  period: DayPeriod;
   listChapterIds: () => ChapterId[];
 }
 
@@ -19,6 +22,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'The Bible in a year',
     description: 'From Genesis to Revelation',
     dayCount: 365,
+    period: 'morning',
     listChapterIds: () => listBookRange(1, 66),
   },
   {
@@ -26,6 +30,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'Old and New together',
     description: 'The whole Bible, side by side',
     dayCount: 365,
+    period: 'evening',
     listChapterIds: () => interleaveChapters(listBookRange(1, 39), listBookRange(40, 66)),
   },
   {
@@ -33,6 +38,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'The New Testament',
     description: 'From Matthew to Revelation',
     dayCount: 90,
+    period: 'day',
     listChapterIds: () => listBookRange(40, 66),
   },
   {
@@ -40,6 +46,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'The Gospels',
     description: 'One chapter a day',
     dayCount: 89,
+    period: 'morning',
     listChapterIds: () => listBookRange(40, 43),
   },
   {
@@ -47,6 +54,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'Psalms and Proverbs',
     description: 'Prayer and wisdom',
     dayCount: 60,
+    period: 'night',
     listChapterIds: () => interleaveChapters(listBookRange(19), listBookRange(20)),
   },
   {
@@ -54,6 +62,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'Psalms of comfort',
     description: 'For a hard week',
     dayCount: 7,
+    period: 'evening',
     listChapterIds: () => [19_023, 19_027, 19_034, 19_046, 19_091, 19_121, 19_139],
   },
   {
@@ -61,6 +70,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'The coming of Christ',
     description: 'From promise to manger',
     dayCount: 7,
+    period: 'night',
     listChapterIds: () => [23_009, 33_005, 42_001, 40_001, 42_002, 40_002, 43_001],
   },
   {
@@ -68,6 +78,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'Holy Week',
     description: 'From Palm Sunday to Easter',
     dayCount: 8,
+    period: 'morning',
     listChapterIds: () => [41_011, 41_012, 41_013, 43_012, 41_014, 41_015, 23_053, 43_020],
   },
   {
@@ -75,6 +86,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'Letters from prison',
     description: 'Four short letters of Paul',
     dayCount: 15,
+    period: 'day',
     listChapterIds: () => listChapterIds([49, 50, 51, 57]),
   },
   {
@@ -82,6 +94,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
     title: 'The Gospel of John',
     description: 'A good place to begin',
     dayCount: 21,
+    period: 'evening',
     listChapterIds: () => listBookRange(43),
   },
 ];

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
 import { ProgressCard } from '../../ui/progress-card';
-import { screenStyles } from '../../ui/screen';
 import { Column } from '../../ui/stack';
 
 interface ActionFooterProps {
@@ -14,7 +13,7 @@ interface ActionFooterProps {
 /** A screen's main buttons, replaced by a progress bar while their action runs. */
 export function ActionFooter({ progressTitle, percent, children }: ActionFooterProps): ReactNode {
   return (
-    <Column gap="sm" style={screenStyles.footer}>
+    <Column gap="sm">
       {percent === null ? children : <ProgressCard title={progressTitle} percent={percent} />}
     </Column>
   );

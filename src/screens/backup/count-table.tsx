@@ -16,7 +16,7 @@ const LABELLED_TABLES: [ExportedTable, string][] = [
   ['pin', 'Pinned verses'],
   ['readingPlan', 'Reading plans'],
   ['chapterRead', 'Chapters read'],
-  ['devotionalCompletion', 'Devotionals'],
+  ['devotionalCompletion', 'Quiet times'],
   ['habit', 'Habits'],
   ['habitCheck', 'Habit checks'],
   ['goal', 'Goals'],

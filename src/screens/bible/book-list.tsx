@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 
 import { type Book, toChapterRef } from '../../core/bible/books';
@@ -8,17 +9,22 @@ import { useFormatter } from '../../hooks/use-formatter';
 import { groupBy } from '../../lib/group-by';
 import { CardList } from '../../ui/card';
 import { Field } from '../../ui/field';
-import { ListRow } from '../../ui/list-row';
+import { Icon } from '../../ui/icon';
+import { ListRow, type ListRowProps } from '../../ui/list-row';
+import { Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
 
 export function BookList({ books }: { books: readonly Book[] }): ReactNode {
   const { formatCount } = useFormatter();
   const readChapterIds = useDatabaseQuery(['readChapterIds'], listReadChapterIds) ?? [];
   const readIdsByBook = groupBy(readChapterIds, (chapterId) => toChapterRef(chapterId).book);
 
-  function describeBook({ number, chapterCount }: Book): string {
+  function getProgressProps({ number, chapterCount }: Book): Pick<ListRowProps, 'value' | 'accessory'> {
     const readCount = readIdsByBook.get(number)?.length ?? 0;
-    if (readCount === 0) return formatCount(chapterCount, 'chapter');
-    return readCount === chapterCount ? 'All read' : `${readCount} of ${chapterCount} read`;
+    if (readCount === 0) return { value: formatCount(chapterCount, 'chapter') };
+    return readCount === chapterCount
+      ? { accessory: <ReadLabel /> }
+      : { value: `${readCount} of ${chapterCount} read` };
   }
 
   return [...groupBy(books, ({ division }) => division)].map(([division, divisionBooks]) => (
@@ -29,7 +35,7 @@ export function BookList({ books }: { books: readonly Book[] }): ReactNode {
             key={book.number}
             title={book.name}
             titleVariant="prose"
-            value={describeBook(book)}
+            {...getProgressProps(book)}
             onPress={() =>
               router.push(book.chapterCount === 1 ? `/bible/${book.number}/1` : `/bible/${book.number}`)
             }
@@ -38,4 +44,15 @@ export function BookList({ books }: { books: readonly Book[] }): ReactNode {
       </CardList>
     </Field>
   ));
+}
+
+function ReadLabel(): ReactNode {
+  return (
+    <Row gap="xs">
+      <Icon icon={Check} color="primary" size={15} />
+      <Text variant="label" color="primary">
+        Read
+      </Text>
+    </Row>
+  );
 }

@@ -59,7 +59,7 @@ function ChecklistForm({
         control={control}
         name="title"
         label="Title"
-        placeholder="Evening routine"
+        placeholder="e.g. Evening routine"
         autoFocus={!checklist}
       />
       <Controller

@@ -37,7 +37,7 @@ export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): 
         <ListRow
           key="today"
           icon={Feather}
-          title={hasJournalEntry ? 'Continue today’s entry' : 'Write today’s prayer'}
+          title={hasJournalEntry ? 'Continue today’s prayer' : 'Write today’s prayer'}
           onPress={() => router.push(`/journal/${today}?focus=body`)}
         />,
       ],

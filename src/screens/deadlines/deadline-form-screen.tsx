@@ -66,7 +66,7 @@ function DeadlineForm({ deadline, projectId }: { deadline?: Deadline; projectId:
         control={control}
         name="title"
         label="Title"
-        placeholder="Send the volunteer rota"
+        placeholder="e.g. Send the volunteer rota"
         autoFocus={!deadline}
       />
       <Controller

@@ -53,7 +53,7 @@ function GoalForm({ goal, projectId }: { goal?: Goal; projectId: string | null }
         control={control}
         name="title"
         label="Title"
-        placeholder="Memorise Romans 8"
+        placeholder="e.g. Memorise Romans 8"
         autoFocus={!goal}
         enterKeyHint="next"
         onSubmitEditing={() => form.setFocus('target')}
@@ -64,7 +64,7 @@ function GoalForm({ goal, projectId }: { goal?: Goal; projectId: string | null }
             control={control}
             name="target"
             label="Target"
-            placeholder="39"
+            placeholder="e.g. 39"
             inputMode="decimal"
           />
         </Column>
@@ -73,7 +73,7 @@ function GoalForm({ goal, projectId }: { goal?: Goal; projectId: string | null }
             control={control}
             name="unit"
             label="Unit"
-            placeholder="verses"
+            placeholder="e.g. verses"
             autoCapitalize="none"
           />
         </Column>

@@ -24,7 +24,7 @@ import { useAnnouncement } from '../../ui/use-announcement';
 const MAX_RING_DIAMETER = 172;
 const MAX_RING_TEXT_LENGTH = 22;
 /** The screen margins, the card's padding and the two buttons. */
-const WIDTH_BESIDE_RING = 186;
+const WIDTH_BESIDE_RING = 202;
 
 function describeRemainder(goal: Goal, today: LocalDate, { formatAmount, formatCount }: Formatter): string {
   const remainder = `${formatAmount(goal.targetThousandths - goal.currentThousandths)} to go`;

@@ -14,10 +14,10 @@ import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-text-field';
 
 const TRIGGER_OPTIONS = [
-  { value: null, label: 'Never' },
-  { value: 'reading', label: 'I finish a reading' },
-  { value: 'journal', label: 'I write today’s entry' },
-  { value: 'prayer', label: 'I pray through my list' },
+  { value: null, label: 'Off' },
+  { value: 'reading', label: 'After a reading' },
+  { value: 'journal', label: 'After today’s entry' },
+  { value: 'prayer', label: 'After my prayer list' },
 ] as const;
 
 export function HabitFormScreen(): ReactNode {
@@ -45,7 +45,7 @@ function HabitForm({ habit, projectId }: { habit?: Habit; projectId: string | nu
         control={control}
         name="title"
         label="Title"
-        placeholder="Morning prayer"
+        placeholder="e.g. Morning prayer"
         autoFocus={!habit}
       />
       <Controller
@@ -70,9 +70,9 @@ function HabitForm({ habit, projectId }: { habit?: Habit; projectId: string | nu
         control={control}
         name="autoCheckTrigger"
         render={({ field }) => (
-          <Field label="Check it for me when">
+          <Field label="Check automatically">
             <ChipGroup
-              label="Check it for me when"
+              label="Check automatically"
               options={TRIGGER_OPTIONS}
               value={field.value}
               onChange={field.onChange}

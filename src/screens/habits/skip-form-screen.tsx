@@ -79,7 +79,7 @@ function SkipForm({ habit }: { habit: Habit }): ReactNode {
       <CardList>
         <SwitchRow
           title="Rest from all habits"
-          subtitle={scopeField.value ? 'Every habit rests on these days' : `Now only “${habit.title}”`}
+          subtitle={scopeField.value ? 'Every habit rests on these days' : `Only “${habit.title}” rests`}
           isOn={scopeField.value}
           onChange={scopeField.onChange}
         />

@@ -25,7 +25,8 @@ const SHORT_WINDOW_HEIGHT = 760;
 export function OnboardingScreen(): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const hillHeight = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 40 : 118;
+  const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const hillHeight = isShort ? 40 : 118;
   const isFocused = useIsFocused();
 
   return (
@@ -40,8 +41,9 @@ export function OnboardingScreen(): ReactNode {
       >
         <LandscapeBackground period="morning" hillHeight={hillHeight} />
         <Column gap="sm" style={[styles.column, styles.headline]}>
-          <Text variant="display" color="onIllustration" role="heading">
-            {'A quiet place\nfor each day.'}
+          <Text variant={isShort ? 'heading' : 'display'} color="onIllustration" role="heading">
+            {' '}
+            A quiet place{isShort ? ' ' : '\n'}for each day.
           </Text>
           <Text color="onIllustration">No account. Everything stays on this phone.</Text>
         </Column>
@@ -82,7 +84,7 @@ function TranslationChoice(): ReactNode {
         </CardList>
       </Section>
       <Text variant="caption" color="textSecondary" align="center">
-        Nothing goes to the cloud. To keep a copy, or to move to a new phone, export your data in Settings.
+        Export your data in Settings to keep a copy or move it to a new phone.
       </Text>
       {progress ? (
         <ImportProgressCard progress={progress} />

@@ -5,6 +5,7 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 
 import { PrayerRoute } from './prayer-route';
+import { CompletionButton } from '../../components/completion-button';
 import { DetailScreen } from '../../components/detail-screen';
 import { ItemActions } from '../../components/item-actions';
 import { ItemCaption } from '../../components/item-caption';
@@ -16,6 +17,7 @@ import {
   deletePrayerRequest,
   type PrayerRequest,
   reopenPrayerRequest,
+  setRequestsPrayed,
 } from '../../core/prayers/prayer-repository';
 import { useToday } from '../../hooks/use-current-time';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
@@ -43,6 +45,7 @@ function PrayerDetail({ request }: { request: PrayerRequest }): ReactNode {
   const weekdaysLabel = useWeekdaysLabel(request.weekdays);
   const prayedDayCount =
     useDatabaseQuery(['prayedDayCount', id], (connection) => countPrayedDays(connection, id)) ?? 0;
+  const { mutate: savePrayed } = useDatabaseMutation(setRequestsPrayed);
   const { mutate: reopenRequest } = useDatabaseMutation(reopenPrayerRequest);
   // The alert omits the title, because the journal lock cannot hide an alert.
   const deleteAction = useDeleteAction({ id }, deletePrayerRequest);
@@ -66,7 +69,14 @@ function PrayerDetail({ request }: { request: PrayerRequest }): ReactNode {
         />
       }
       footer={
-        answeredOn === null && <Button icon={Sparkles} label="Mark as answered" onPress={openAnswerForm} />
+        answeredOn === null && (
+          <CompletionButton
+            isDone={lastPrayedOn === today}
+            openLabel="Mark as prayed"
+            doneLabel="Prayed today"
+            onChange={(isPrayed) => savePrayed({ requestIds: [id], isPrayed })}
+          />
+        )
       }
     >
       {answeredOn !== null && (
@@ -84,6 +94,9 @@ function PrayerDetail({ request }: { request: PrayerRequest }): ReactNode {
         {lastPrayedOn !== null && <ListRow title="Last prayed" value={formatMonthDay(lastPrayedOn, today)} />}
         {prayedDayCount > 0 && <ListRow title="Prayed on" value={formatCount(prayedDayCount, 'day')} />}
       </CardList>
+      {answeredOn === null && (
+        <Button variant="tonal" icon={Sparkles} label="Mark as answered" onPress={openAnswerForm} />
+      )}
     </DetailScreen>
   );
 }

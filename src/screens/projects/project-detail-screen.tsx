@@ -1,5 +1,10 @@
 import { router } from 'expo-router';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Flame from 'lucide-react-native/icons/flame';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
+import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
@@ -7,32 +12,38 @@ import { useProjectSections } from './use-project-sections';
 import { ArchivedBanner } from '../../components/archived-banner';
 import { BackBar } from '../../components/back-bar';
 import { ScreenTitle } from '../../components/detail-screen';
-import { ItemActions, type MenuAction } from '../../components/item-actions';
+import { ItemActions, type MenuAction, MenuButton } from '../../components/item-actions';
 import { ItemRoute } from '../../components/item-route';
 import { goBack } from '../../components/navigation';
+import { formatItemCounts, ProjectBadge } from '../../components/project-summary';
 import { useArchiveAction } from '../../components/use-menu-actions';
 import { getFormPath } from '../../core/links/routes';
 import {
   countItemsByProject,
   deleteProject,
   findProject,
+  type ItemCounts,
   type Project,
   setProjectArchived,
 } from '../../core/projects/project-repository';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
+import { useFormatter } from '../../hooks/use-formatter';
 import { useJournalLock } from '../../hooks/use-journal-lock';
 import { useServices } from '../../hooks/use-services';
-import { capitalize } from '../../lib/text';
-import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, screenStyles } from '../../ui/screen';
 import { SectionedList } from '../../ui/sectioned-list';
 import { Column, Row } from '../../ui/stack';
 import { showToast } from '../../ui/toast';
-import { spacing } from '../../ui/tokens';
 
-const ITEM_NOUNS = ['goal', 'habit', 'checklist', 'deadline'];
+const ITEM_FORMS = [
+  { title: 'Goal', icon: Target, pathname: '/goals/form' },
+  { title: 'Habit', icon: Flame, pathname: '/habits/form' },
+  { title: 'Checklist', icon: ListChecks, pathname: '/checklists/form' },
+  { title: 'Deadline', icon: CalendarDays, pathname: '/deadlines/form' },
+  { title: 'Prayer request', icon: HandHeart, pathname: '/prayers/edit' },
+];
 
 export function ProjectDetailScreen(): ReactNode {
   return (
@@ -43,18 +54,30 @@ export function ProjectDetailScreen(): ReactNode {
 }
 
 function ProjectDetail({ project }: { project: Project }): ReactNode {
+  const formatter = useFormatter();
   const { sections, loadMore } = useProjectSections(project.id);
+  const counts = useDatabaseQuery(['projectItemCounts'], countItemsByProject)?.[project.id];
   const archiveAction = useArchiveAction(project, setProjectArchived);
-  const deleteAction = useProjectDeleteAction(project);
+  const deleteAction = useProjectDeleteAction(project, counts);
+  const addActions = ITEM_FORMS.map(({ pathname, ...action }) => ({
+    ...action,
+    onPress: () => router.navigate({ pathname, params: { projectId: project.id } }),
+  }));
+  const isEmpty = sections?.every(({ rows }) => rows.length === 0);
 
   return (
     <Screen>
       <BackBar
         actions={
-          <ItemActions
-            editPath={getFormPath('projects', project.id)}
-            menuActions={[archiveAction, deleteAction]}
-          />
+          <>
+            <ItemActions
+              editPath={getFormPath('projects', project.id)}
+              menuActions={[archiveAction, deleteAction]}
+            />
+            {!project.isArchived && (
+              <MenuButton icon={Plus} variant="primary" label="Add to this project" actions={addActions} />
+            )}
+          </>
         }
       />
       <SectionedList
@@ -63,31 +86,22 @@ function ProjectDetail({ project }: { project: Project }): ReactNode {
         ListHeaderComponentStyle={screenStyles.listHeader}
         ListHeaderComponent={
           <Column gap="md">
-            <ScreenTitle title={project.name} />
-            {project.isArchived ? (
-              <ArchivedBanner noun="project" onRestore={archiveAction.onPress} />
-            ) : (
-              <Row wrap style={{ columnGap: spacing.sm }}>
-                {ITEM_NOUNS.map((noun) => (
-                  <Button
-                    key={noun}
-                    size="small"
-                    variant="muted"
-                    icon={Plus}
-                    label={capitalize(noun)}
-                    aria-label={`Add a ${noun}`}
-                    onPress={() =>
-                      router.navigate({ pathname: `/${noun}s/form`, params: { projectId: project.id } })
-                    }
-                  />
-                ))}
-              </Row>
-            )}
+            <Row gap="sm" align="flex-start">
+              <ProjectBadge colour={project.colour} />
+              <Column fill>
+                <ScreenTitle title={project.name} subtitle={counts && formatItemCounts(counts, formatter)} />
+              </Column>
+            </Row>
+            {project.isArchived && <ArchivedBanner noun="project" onRestore={archiveAction.onPress} />}
           </Column>
         }
         ListFooterComponent={
-          sections?.every(({ rows }) => rows.length === 0) ? (
-            <EmptyState period="day" title="Nothing in this project yet." />
+          isEmpty ? (
+            <EmptyState
+              period="day"
+              title="Nothing in this project yet."
+              action={{ label: 'Add a goal', icon: Plus, onPress: addActions[0]?.onPress }}
+            />
           ) : null
         }
       />
@@ -95,10 +109,9 @@ function ProjectDetail({ project }: { project: Project }): ReactNode {
   );
 }
 
-function useProjectDeleteAction({ id, name }: Project): MenuAction {
+function useProjectDeleteAction({ id, name }: Project, counts: ItemCounts | undefined): MenuAction {
   const { dialogs } = useServices();
   const { unlock } = useJournalLock();
-  const counts = useDatabaseQuery(['projectItemCounts'], countItemsByProject)?.[id];
   const { mutate } = useDatabaseMutation(deleteProject, { onSuccess: () => showToast('Deleted') });
 
   function leaveAndDelete(deletesItems: boolean): void {

@@ -43,7 +43,7 @@ function ProjectForm({ project, defaultColour }: { project?: Project; defaultCol
         control={form.control}
         name="name"
         label="Name"
-        placeholder="Family"
+        placeholder="e.g. Family"
         autoFocus={!project}
       />
       <Controller

@@ -39,7 +39,7 @@ export function CustomPlanFormScreen(): ReactNode {
         control={form.control}
         name="dayCount"
         label="Number of days"
-        placeholder="30"
+        placeholder="e.g. 30"
         inputMode="numeric"
       />
       <Controller

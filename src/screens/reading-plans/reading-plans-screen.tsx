@@ -10,6 +10,7 @@ import { READING_PLAN_TEMPLATES } from '../../core/reading/reading-plan-template
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useFormatter } from '../../hooks/use-formatter';
 import { groupBy } from '../../lib/group-by';
+import { ArchIllustration } from '../../ui/arch-illustration';
 import { CardList } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { ListRow } from '../../ui/list-row';
@@ -50,11 +51,12 @@ export function ReadingPlansScreen(): ReactNode {
       {TEMPLATE_GROUPS.map(([label, templates]) => (
         <Field key={label} label={label}>
           <CardList>
-            {templates.map(({ id, title, description, dayCount }) => (
+            {templates.map(({ id, title, description, dayCount, period }) => (
               <ListRow
                 key={id}
                 title={title}
                 subtitle={`${dayCount} days · ${description}`}
+                leading={<ArchIllustration period={period} width={46} />}
                 onPress={() => openTemplate(id)}
               />
             ))}

@@ -5,13 +5,15 @@ import { useForm } from 'react-hook-form';
 
 import { openStartedPlan } from './open-started-plan';
 import { PlanDayField } from './plan-day-field';
-import { ScreenTitle } from '../../components/detail-screen';
 import { FormScreen } from '../../components/form-screen';
 import { NotFoundScreen } from '../../components/not-found-screen';
 import { startReadingPlan, toNewPlan } from '../../core/reading/reading-plan-repository';
 import { READING_PLAN_TEMPLATES, type ReadingPlanTemplate } from '../../core/reading/reading-plan-templates';
 import { createPlanDaySchema } from '../../core/reading/reading-plan-values';
 import { useFormatter } from '../../hooks/use-formatter';
+import { ArchIllustration } from '../../ui/arch-illustration';
+import { Column, Row } from '../../ui/stack';
+import { Text } from '../../ui/text';
 
 export function TemplatePlanFormScreen(): ReactNode {
   const params = useLocalSearchParams<{ template?: string }>();
@@ -40,7 +42,17 @@ function TemplatePlanForm({ template }: { template: ReadingPlanTemplate }): Reac
       }
       onSaved={openStartedPlan}
     >
-      <ScreenTitle title={template.title} subtitle={`${template.dayCount} days · ${template.description}`} />
+      <Row gap="lg">
+        <ArchIllustration period={template.period} width={76} />
+        <Column fill gap="xs">
+          <Text variant="title" role="heading">
+            {template.title}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {template.dayCount} days · {template.description}
+          </Text>
+        </Column>
+      </Row>
       <PlanDayField
         label="Start at day"
         hint="Already part of the way through? Earlier days count as read."

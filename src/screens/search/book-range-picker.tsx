@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { BOOKS, MATTHEW } from '../../core/bible/books';
 import type { BookRange } from '../../core/search/search-repository';
+import { groupBy } from '../../lib/group-by';
 import { Button } from '../../ui/button';
 import { ChipGroup } from '../../ui/chip-group';
 import { Field } from '../../ui/field';
@@ -20,11 +21,16 @@ const TESTAMENT_RANGES: NamedBookRange[] = [
   { label: 'New Testament', firstBook: MATTHEW, lastBook: BOOKS.length },
 ];
 
-const BOOK_RANGES = BOOKS.map(({ name, number }): NamedBookRange => ({
+const BOOK_RANGES = BOOKS.map(({ name, number, division }) => ({
   label: name,
   firstBook: number,
   lastBook: number,
+  division,
 }));
+const RANGE_GROUPS: [label: string, ranges: NamedBookRange[]][] = [
+  ['Testament', TESTAMENT_RANGES],
+  ...groupBy(BOOK_RANGES, ({ division }) => division),
+];
 
 export function BookRangePicker({
   range,
@@ -36,7 +42,7 @@ export function BookRangePicker({
   const [isOpen, setIsOpen] = useState(false);
 
   const renderChips = (label: string, ranges: NamedBookRange[]): ReactNode => (
-    <Field label={label}>
+    <Field key={label} label={label}>
       <ChipGroup
         label={label}
         options={ranges.map((option, index) => ({ value: index, label: option.label }))}
@@ -62,8 +68,7 @@ export function BookRangePicker({
       />
       {isOpen && (
         <Sheet title="Limit to" onClose={() => setIsOpen(false)}>
-          {renderChips('Testament', TESTAMENT_RANGES)}
-          {renderChips('Book', BOOK_RANGES)}
+          {RANGE_GROUPS.map(([label, ranges]) => renderChips(label, ranges))}
         </Sheet>
       )}
     </>
