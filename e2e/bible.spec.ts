@@ -77,3 +77,15 @@ test('pins reorder by drag', async ({ page }) => {
     /Psalm 23:1/,
   ]);
 });
+
+test('the reader keeps its verse in view when the text size and the layout change', async ({ page }) => {
+  await launchApp(page, '/bible/42/1?verse=26', { sampleData: 'typical' });
+  await pressButton(page, 'Reader options');
+
+  await pressButton(page, 'Larger text');
+  await pressButton(page, 'Larger text');
+  await openTab(page, 'Verse by verse');
+  await pressButton(page, 'Close');
+
+  await expect(page.getByText('Now in the sixth month')).toBeInViewport();
+});

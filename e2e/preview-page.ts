@@ -63,3 +63,11 @@ export async function scrollDown(page: Page, distance: number): Promise<void> {
   await page.mouse.move(195, 420);
   await page.mouse.wheel(0, distance);
 }
+
+export async function scrollUntilVisible(page: Page, locator: Locator): Promise<void> {
+  await expect(async () => {
+    await scrollDown(page, 400);
+    await expect(locator).toBeAttached({ timeout: 300 });
+  }).toPass({ intervals: [0] });
+  await locator.scrollIntoViewIfNeeded();
+}

@@ -19,6 +19,12 @@ body {
   overflow: clip;
 }
 
+/* A phone keeps a covered screen laid out. Without a size, its list would lose its position. */
+#root div[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A phone draws no scroll bar gutter or focus ring, and grows a multiline input with its text. */
 * {
   scrollbar-width: none;

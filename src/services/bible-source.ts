@@ -8,6 +8,8 @@ export interface TranslationInfo {
   /** The path of the bundled asset. */
   sourceRef: string;
   defaultLayout: ReaderLayout;
+  /** What the translation prints where others have "the LORD". */
+  divineName?: string;
   /** An import with fewer verses fails. */
   minVerseCount: number;
 }

@@ -80,6 +80,8 @@ export function ScriptureReader({
   return (
     <ReaderContext value={readerState}>
       <FlashList
+        // A list with new row heights loads again, which returns it to the current verse.
+        key={`${translationId}:${layout}:${fontSize}`}
         {...scrollProps}
         data={items}
         renderItem={renderItem}

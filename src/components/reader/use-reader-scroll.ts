@@ -1,5 +1,5 @@
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useRef, useState } from 'react';
+import { type RefObject, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { findVersePosition, listVersePositions, type ReaderItem } from '../../core/bible/reader-items';
@@ -21,13 +21,15 @@ export function useReaderScroll(
   onReadVerse?: (verseId: VerseId) => void,
 ): ReaderScrollProps {
   const ref = useRef<FlashListRef<ReaderItem>>(null);
-  const [{ index, fraction }] = useState(() => findVersePosition(items, initialVerseId));
-  // The first verse is shown with the chapter heading above it.
-  const isPositioningRef = useRef(index + fraction > 1);
+  const currentVerseIdRef = useRef(initialVerseId);
+  const isPositioningRef = useRef(false);
 
   // `initialScrollIndex` of FlashList 2.0.2 can leave the rows after that index undrawn.
-  async function scrollToInitialVerse(): Promise<void> {
-    if (!isPositioningRef.current || !ref.current) return;
+  async function scrollToCurrentVerse(): Promise<void> {
+    const { index, fraction } = findVersePosition(items, currentVerseIdRef.current);
+    // The first verse is shown with the chapter heading above it.
+    if (index + fraction <= 1 || !ref.current) return;
+    isPositioningRef.current = true;
     // `viewPosition` aligns the same fraction of the row and of the list; the offset cancels the list's part.
     const viewOffset = ref.current.getWindowSize().height * fraction - READING_LINE_OFFSET;
     await ref.current.scrollToIndex({ index, viewPosition: fraction, viewOffset, animated: false });
@@ -45,6 +47,7 @@ export function useReaderScroll(
         : [];
     });
     const currentVerse = verses.findLast(({ y }) => y <= scrollOffset + READING_LINE_OFFSET + 1) ?? verses[0];
+    currentVerseIdRef.current = currentVerse?.verseId;
     if (currentVerse) onReadVerse?.(currentVerse.verseId);
   }, SCROLL_DEBOUNCE_MS);
   useExitListener(reportVerse.flush);
@@ -52,7 +55,7 @@ export function useReaderScroll(
   return {
     ref,
 
-    onLoad: scrollToInitialVerse,
+    onLoad: scrollToCurrentVerse,
     onScroll({ nativeEvent }) {
       if (!isPositioningRef.current) reportVerse(nativeEvent.contentOffset.y);
     },

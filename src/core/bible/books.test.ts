@@ -22,3 +22,10 @@ test.each([
 test.each(['1jo', '1 Jo.', ' 1 JOHN '])('finds 1 John by "%s"', (query) => {
   expect(filterBooksByName(query).map(({ name }) => name)).toEqual(['1 John']);
 });
+
+test.each([
+  ['1jn', '1 John'],
+  ['Revelations', 'Revelation'],
+])('finds "%s" as %s', (query, expected) => {
+  expect(filterBooksByName(query).map(({ name }) => name)).toEqual([expected]);
+});

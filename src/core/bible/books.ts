@@ -21,6 +21,7 @@ export type ChapterId = number;
 
 export const PSALMS = 19;
 export const MATTHEW = 40;
+const MAX_CONTRACTION_LENGTH = 3;
 
 // prettier-ignore
 const BOOK_NAMES_BY_DIVISION = {
@@ -102,8 +103,15 @@ export function getAdjacentChapter({ book, chapter }: ChapterRef, direction: 1 |
     : null;
 }
 
-/** Ignores case, spaces and full stops, so "1jo" and "1 Jo." both find 1 John. */
+/** Ignores case, spaces and full stops. Without a match, it tries a contraction ("jn") or a plural ("Revelations"). */
 export function filterBooksByName(query: string): Book[] {
   const normalizeName = (name: string): string => name.toLowerCase().replace(/[\s.]/g, '');
-  return BOOKS.filter(({ name }) => normalizeName(name).includes(normalizeName(query)));
+  const text = normalizeName(query);
+  const books = BOOKS.filter(({ name }) => normalizeName(name).includes(text));
+  if (books.length > 0 || !/^\d?[a-z]+$/.test(text)) return books;
+
+  const pattern = new RegExp(
+    text.length <= MAX_CONTRACTION_LENGTH ? `^${[...text].join('.*')}` : `^${text.replace(/s$/, '')}`,
+  );
+  return BOOKS.filter(({ name }) => pattern.test(normalizeName(name)));
 }

@@ -5,12 +5,13 @@ import { BOOKS } from '../bible/books';
 const ORDINAL = String.raw`(?:[1-3](?:st|nd|rd)? ?|(?:i{1,3}|first|second|third) )`;
 const NUMBERED_BOOK = String.raw`${ORDINAL}(?:sa|ki|kg|ch|co|th|ti|pe|pt|jo|jn)[a-z]*`;
 const QUANTITY_UNIT = String.raw` *(?:%|(?:times?|more|(?:minute|hour|day|week|month|year)s?)\b)`;
+const VERSE_SEPARATOR = String.raw`(?:[:.]|,? ?(?:verses?|vv?\.?) ?)`;
 const RANGE_END = String.raw`(?: ?[-–—] ?\d{1,3}(?:[:.]\d{1,3})?)?`;
 const FURTHER_VERSES = String.raw`(?:(?:[;,] ?\d{1,3}:|, ?)(?!${NUMBERED_BOOK}\.? ?\d)\d{1,3}\b(?!${QUANTITY_UNIT})${RANGE_END})*`;
 
 /** A word followed by a chapter, or by a chapter and verses. Only these reach the slower parser. */
 const CANDIDATE_PATTERN = new RegExp(
-  String.raw`\b(${NUMBERED_BOOK}|song of [a-z]+|[a-z]{2,})(\.?)[ \u00A0]*(?!${NUMBERED_BOOK}\.? ?\d)\d{1,3}(?:([:.]\d{1,3})${RANGE_END}${FURTHER_VERSES}|${RANGE_END})[ab]?\b`,
+  String.raw`\b(${NUMBERED_BOOK}|song of [a-z]+|[a-z]{2,})(\.?)[ \u00A0]*(?!${NUMBERED_BOOK}\.? ?\d)\d{1,3}(?:(${VERSE_SEPARATOR}\d{1,3})${RANGE_END}${FURTHER_VERSES}|${RANGE_END})[ab]?\b`,
   'gi',
 );
 
@@ -23,6 +24,8 @@ const AMBIGUOUS_NAME_PATTERN =
   /^(acts|amos|daniel|esther|ezra|james|job|joel|john|jonah|joshua|jude|judges|luke|mark|matthew|micah|numbers|ruth|titus)$/;
 const READING_CUE_PATTERN =
   /(\b((re)?read(ing)?|stud(y|ied|ying)|memori[sz]\w+|finished|in|through|(sermon|preached|meditat\w+) on):? +|\()$/i;
+const FOLLOWING_CUE_PATTERN = /^ +(is|was|says|tells|reminds|teaches)\b/i;
+const APPOINTMENT_CUE_PATTERN = /\b(call|ring|meet|met|visit|pick up) +$/i;
 const QUANTITY_PATTERN = new RegExp(`^${QUANTITY_UNIT}`, 'i');
 const CLOCK_SUFFIX_PATTERN = /^ ?[ap]\.?m\b/i;
 
@@ -40,8 +43,9 @@ function isCitation(match: RegExpExecArray, text: string): boolean {
   const textBefore = text.slice(Math.max(0, match.index - 24), match.index);
   const textAfter = text.slice(match.index + candidate.length);
 
+  if (APPOINTMENT_CUE_PATTERN.test(textBefore) || CLOCK_SUFFIX_PATTERN.test(textAfter)) return false;
   // A full name takes no full stop, so that one ends a sentence.
-  if (CLOCK_SUFFIX_PATTERN.test(textAfter) || (fullStop && BOOK_NAMES.has(name))) return false;
+  if (fullStop && BOOK_NAMES.has(name)) return false;
   if (verse)
     return (
       !COMMON_WORD_PATTERN.test(name) ||
@@ -52,5 +56,10 @@ function isCitation(match: RegExpExecArray, text: string): boolean {
   if (!(BOOK_NAMES.has(name) || isNumberedBook || typedName === 'Ps') || QUANTITY_PATTERN.test(textAfter))
     return false;
   const isAloneOnLine = /(^|\n) *$/.test(textBefore) && /^[ .]*(\n|$)/.test(textAfter);
-  return !AMBIGUOUS_NAME_PATTERN.test(name) || READING_CUE_PATTERN.test(textBefore) || isAloneOnLine;
+  return (
+    !AMBIGUOUS_NAME_PATTERN.test(name) ||
+    READING_CUE_PATTERN.test(textBefore) ||
+    (typedName !== name && FOLLOWING_CUE_PATTERN.test(textAfter)) ||
+    isAloneOnLine
+  );
 }

@@ -45,6 +45,9 @@ describe('prose', () => {
     ['I read Mark 4:39 twice.', ['Mark 4:39']],
     ['Psalm 23 carried me.', ['Psalm 23']],
     ['I read Mark 4 today.', ['Mark 4']],
+    ['John 3 was good today', ['John 3']],
+    ['romans 8 v28', ['Romans 8:28']],
+    ['Psalm 91 verse 4', ['Psalm 91:4']],
     ['Remember 1 John 1:9.', ['1 John 1:9']],
     ['So 1 Cor 13 again', ['1 Corinthians 13']],
     ['(rom. 8:28)', ['Romans 8:28']],
@@ -64,6 +67,7 @@ describe('prose', () => {
     'Saw John 4:30 pm',
     'I lost my job 2 weeks ago',
     'I owe Luke 20',
+    'Call Luke 3:30 tomorrow',
     'I love Genesis. 3 of us read it',
   ])('"%s" cites nothing', (text) => {
     expect(findCitedPassages(text)).toEqual([]);

@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -21,6 +22,7 @@ interface BackupImport {
 /** Replaces all data with `backup`, then opens the Dashboard. The screen cannot be left in between. */
 export function useBackupImport(backup: Backup, source: BackupSource): BackupImport {
   const services = useServices();
+  const queryClient = useQueryClient();
   const isOnboarded = usePreference('isOnboarded');
   const updatePreferences = useUpdatePreferences();
   const [isImported, setIsImported] = useState(false);
@@ -43,6 +45,8 @@ export function useBackupImport(backup: Backup, source: BackupSource): BackupImp
       if (!(await services.journalLock.authorize('Replace your data'))) return false;
       await importBackup(services, backup, onProgress);
       await finishImport();
+      // Covered screens would otherwise show the replaced data until they have regained focus.
+      await queryClient.resetQueries({ type: 'inactive' });
       return true;
     },
     {

@@ -6,10 +6,12 @@ import { type ReactNode, useState } from 'react';
 import { BookList } from './book-list';
 import { ReadingShortcuts } from './reading-shortcuts';
 import { TranslationButton } from './translation-button';
+import { PassageCard } from '../../components/passage-card';
 import { TranslationPrompt } from '../../components/translation-prompt';
 import { BOOKS, filterBooksByName, getBook, type Testament } from '../../core/bible/books';
 import { toVerseRef } from '../../core/bible/verse-ref';
 import { useActiveTranslation } from '../../hooks/use-active-translation';
+import { useReferenceJumps } from '../../hooks/use-reference-jumps';
 import { useServices } from '../../hooks/use-services';
 import { CardList } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
@@ -56,6 +58,7 @@ function BookBrowser(): ReactNode {
     return lastReadVerseId === null ? 'old' : getBook(toVerseRef(lastReadVerseId).book).testament;
   });
   const query = filterText.trim();
+  const jumps = useReferenceJumps(query) ?? [];
   const openSearch = (): void => router.push({ pathname: '/search', params: { q: query } });
 
   return (
@@ -66,7 +69,7 @@ function BookBrowser(): ReactNode {
           placeholder="Book, reference or words"
           value={filterText}
           onChangeText={setFilterText}
-          onSubmitEditing={openSearch}
+          onSubmitEditing={() => (jumps[0] ? router.push(jumps[0].path) : openSearch())}
         />
       </Column>
       <ScreenScrollView>
@@ -83,6 +86,9 @@ function BookBrowser(): ReactNode {
           </>
         ) : (
           <>
+            {jumps.map((passage) => (
+              <PassageCard key={passage.label} passage={passage} />
+            ))}
             <BookList books={filterBooksByName(query)} />
             <CardList>
               <ListRow icon={Search} title={`Search for “${query}”`} onPress={openSearch} />

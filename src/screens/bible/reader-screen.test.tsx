@@ -34,6 +34,15 @@ describe('navigation', () => {
     expect(await screen.findByText('Yahweh is my shepherd;')).toBeVisible();
   });
 
+  test('opens a reference typed in the book filter', async () => {
+    await renderReader('/bible');
+
+    await enterText('Find a book, reference or words', 'jn 3:16');
+    await pressButton('John 3:16');
+
+    expect(await screen.findByRole('heading', { name: 'John 3' })).toBeVisible();
+  });
+
   test('moves to the next book with the next-chapter button', async () => {
     await renderReader('/bible/39/4');
 

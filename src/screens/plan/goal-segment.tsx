@@ -1,4 +1,5 @@
-import { type ReactNode, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { SegmentEmptyState } from './segment-empty-state';
@@ -18,7 +19,7 @@ const STATUSES = ['active', 'completed', 'archived'];
 export function GoalSegment(): ReactNode {
   const goals = useDatabaseQuery(['goals'], listGoals);
   const projects = useProjects()?.filter(({ id }) => goals?.some(({ projectId }) => projectId === id)) ?? [];
-  const [chosenProjectId, setChosenProjectId] = useState<string | null>(null);
+  const chosenProjectId = useLocalSearchParams().projectId;
   const filterId = projects.find(({ id }) => id === chosenProjectId)?.id ?? null;
 
   if (!goals) return null;
@@ -32,7 +33,7 @@ export function GoalSegment(): ReactNode {
             label="Filter by project"
             options={[{ value: null, label: 'All' }, ...projects.map(toProjectOption)]}
             value={filterId}
-            onChange={setChosenProjectId}
+            onChange={(projectId) => router.setParams({ projectId: projectId ?? undefined })}
           />
         </View>
       )}

@@ -78,6 +78,17 @@ describe('goals', () => {
     expect(screen.getByRole('alert')).toHaveTextContent('Enter a number above zero.');
   });
 
+  test('starts a new goal in the project of the filter', async () => {
+    const app = await createTestApp();
+    await addGoal(app, { projectId: await addProject(app, { name: 'Church' }) });
+    await renderApp(app, '/plan?segment=goals');
+    await pressControl('radio', 'Church');
+
+    await pressButton('New goal');
+
+    expect(await screen.findByRole('radio', { name: 'Church' })).toBeChecked();
+  });
+
   test('filters by project', async () => {
     const app = await createTestApp();
     await addGoal(app, { title: 'Goal of the church', projectId: await addProject(app, { name: 'Church' }) });

@@ -24,9 +24,12 @@ const SEGMENTS = [
 
 export function PlanScreen(): ReactNode {
   const [{ value, noun, Content }, selectSegment] = useRouteOption('segment', SEGMENTS);
-  const { view, date } = useLocalSearchParams<{ view?: string; date?: string }>();
-  // A new deadline starts on the day that is selected in the calendar.
-  const formParams = value === 'deadlines' && view === 'calendar' ? { date } : {};
+  const { view, date, projectId } = useLocalSearchParams();
+  // A new item starts with the calendar's selected day, or with the project of the goal filter.
+  const formParams = {
+    ...(value === 'deadlines' && view === 'calendar' && { date }),
+    ...(value === 'goals' && { projectId }),
+  };
 
   return (
     <Screen omittedInset="bottom">

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 
 import { buildSearchSections } from './search-sections';
+import { useDivineNameHint } from './use-divine-name-hint';
 import { PassageCard } from '../../components/passage-card';
 import { listSearchableItems } from '../../core/search/item-search';
 import { searchItemGroups, type SearchRequest, searchTextGroups } from '../../core/search/search-groups';
@@ -18,13 +19,19 @@ import { Column } from '../../ui/stack';
 
 const OVERVIEW_ROW_COUNT = 3;
 
-type SearchResultListProps = Pick<SearchRequest, 'query' | 'scope' | 'bookRange'>;
+interface SearchResultListProps extends Omit<SearchRequest, 'limit'> {
+  onChangeQuery: (query: string) => void;
+}
 
-export const SearchResultList = memo(function SearchResultList(props: SearchResultListProps): ReactNode {
+export const SearchResultList = memo(function SearchResultList({
+  onChangeQuery,
+  ...props
+}: SearchResultListProps): ReactNode {
   const formatter = useFormatter();
   const { isLocked, unlock } = useJournalLock();
   const [pageLimit, raiseLimit] = usePageLimit([props]);
   const nextRequest = { ...props, limit: props.scope === 'all' ? OVERVIEW_ROW_COUNT : pageLimit };
+  const divineNameHint = useDivineNameHint(props.query, onChangeQuery);
   const jumps = useReferenceJumps(props.query);
   const items = useDatabaseQuery(['searchableItems'], listSearchableItems);
   const search = useDatabaseQuery(
@@ -47,8 +54,12 @@ export const SearchResultList = memo(function SearchResultList(props: SearchResu
     scope,
     formatter,
   );
-  const showsLockBanner = isLocked && scope === 'journal';
-  const hasHeader = showsLockBanner || jumps.length > 0;
+  const showsLockBanner =
+    isLocked &&
+    (scope === 'journal' ||
+      (entries !== undefined && jumps.length === 0 && sections.every(({ rows }) => rows.length === 0)));
+  const hint = publicResults.verses && divineNameHint;
+  const hasHeader = showsLockBanner || Boolean(hint) || jumps.length > 0;
 
   return (
     <SectionedList
@@ -68,6 +79,7 @@ export const SearchResultList = memo(function SearchResultList(props: SearchResu
               action={{ label: 'Unlock to search it', onPress: () => unlock() }}
             />
           )}
+          {hint}
           {jumps.map((passage) => (
             <PassageCard key={passage.label} passage={{ ...passage, label: `Go to ${passage.label}` }} />
           ))}

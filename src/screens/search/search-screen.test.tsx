@@ -75,3 +75,11 @@ test.each(['John 3:99', '"', '*', '('])('shows the empty state for %s', async (q
 
   expect(await screen.findByText('Nothing found.')).toBeVisible();
 });
+
+test('offers the wording of the WEB for a phrase with "the Lord"', async () => {
+  await renderSearch('/search?q=the%20lord%20is%20my%20shepherd');
+
+  await pressButton('Search “Yahweh is my shepherd”');
+
+  expect(await screen.findByText('Psalm 23:1')).toBeVisible();
+});

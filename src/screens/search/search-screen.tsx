@@ -63,7 +63,12 @@ function Search({ initialQuery }: { initialQuery: string }): ReactNode {
         <ChipGroup isScrollable label="Search in" options={SCOPES} value={scope} onChange={selectScope} />
         {scope === 'bible' && <BookRangePicker range={bookRange} onChange={setBookRange} />}
       </View>
-      <SearchResultList query={query} scope={scope} bookRange={scope === 'bible' ? bookRange : WHOLE_BIBLE} />
+      <SearchResultList
+        query={query}
+        onChangeQuery={setText}
+        scope={scope}
+        bookRange={scope === 'bible' ? bookRange : WHOLE_BIBLE}
+      />
     </Screen>
   );
 }
