@@ -72,7 +72,7 @@ export async function insertGoals({ connection, context, projectIds }: SampleCon
       unit: 'dollars',
       dueDate: addDays(context.today, 160),
       projectId: projectIds.church,
-      steps: [300, 250, 87.5, 120],
+      steps: [300, 250, 90, 120],
     },
     {
       title: 'Read to the children',

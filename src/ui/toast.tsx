@@ -16,7 +16,7 @@ import { Touchable } from './touchable';
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 7000;
 /** Clears the tab bar and a screen's fixed main action. */
-const BOTTOM_OFFSET = 116;
+const BOTTOM_OFFSET = 124;
 
 interface ToastAction {
   label: string;

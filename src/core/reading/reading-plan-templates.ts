@@ -20,7 +20,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
   {
     id: 'bible-in-a-year',
     title: 'The Bible in a year',
-    description: 'From Genesis to Revelation',
+    description: 'Cover to cover',
     dayCount: 365,
     period: 'morning',
     listChapterIds: () => listBookRange(1, 66),
@@ -28,7 +28,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
   {
     id: 'both-testaments',
     title: 'Old and New together',
-    description: 'The whole Bible, side by side',
+    description: 'Side by side',
     dayCount: 365,
     period: 'evening',
     listChapterIds: () => interleaveChapters(listBookRange(1, 39), listBookRange(40, 66)),
@@ -36,7 +36,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
   {
     id: 'new-testament',
     title: 'The New Testament',
-    description: 'From Matthew to Revelation',
+    description: 'All 27 books',
     dayCount: 90,
     period: 'day',
     listChapterIds: () => listBookRange(40, 66),
@@ -68,7 +68,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
   {
     id: 'christmas',
     title: 'The coming of Christ',
-    description: 'From promise to manger',
+    description: 'Promise to manger',
     dayCount: 7,
     period: 'night',
     listChapterIds: () => [23_009, 33_005, 42_001, 40_001, 42_002, 40_002, 43_001],
@@ -76,7 +76,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
   {
     id: 'holy-week',
     title: 'Holy Week',
-    description: 'From Palm Sunday to Easter',
+    description: 'Palm Sunday to Easter',
     dayCount: 8,
     period: 'morning',
     listChapterIds: () => [41_011, 41_012, 41_013, 43_012, 41_014, 41_015, 23_053, 43_020],
@@ -84,7 +84,7 @@ export const READING_PLAN_TEMPLATES: ReadingPlanTemplate[] = [
   {
     id: 'prison-letters',
     title: 'Letters from prison',
-    description: 'Four short letters of Paul',
+    description: 'Four letters of Paul',
     dayCount: 15,
     period: 'day',
     listChapterIds: () => listChapterIds([49, 50, 51, 57]),

@@ -39,3 +39,27 @@ export async function setHighlights(
     .values(verseIds.map((verseId) => ({ verseId, colour, createdAt: now })))
     .execute();
 }
+
+export interface HighlightedPassage extends HighlightedVerse {
+  displayIds: VerseId[];
+}
+
+/** Joins each run of consecutive verses of one colour into a passage. */
+export function joinAdjacentHighlights(verses: readonly HighlightedVerse[]): HighlightedPassage[] {
+  const passages: HighlightedPassage[] = [];
+  for (const verse of verses) {
+    const passage = passages.at(-1);
+    if (
+      passage?.text &&
+      verse.text &&
+      passage.colour === verse.colour &&
+      passage.displayIds.at(-1) === verse.displayId - 1
+    ) {
+      passage.text += ` ${verse.text}`;
+      passage.displayIds.push(verse.displayId);
+    } else {
+      passages.push({ ...verse, displayIds: [verse.displayId] });
+    }
+  }
+  return passages;
+}

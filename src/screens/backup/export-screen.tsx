@@ -32,7 +32,13 @@ export function ExportScreen(): ReactNode {
         <ActionFooter progressTitle="Preparing your file…" percent={percent}>
           <Button icon={Share} label="Export and share" onPress={exportToShareSheet} />
           {exportToDirectory && (
-            <Button icon={FolderDown} label="Save to a folder" variant="tonal" onPress={exportToDirectory} />
+            <Button
+              icon={FolderDown}
+              label="Save to a folder"
+              variant="text"
+              size="small"
+              onPress={exportToDirectory}
+            />
           )}
         </ActionFooter>
       }

@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { ActionFooter } from './action-footer';
 import { ImportConfirmation } from './import-confirmation';
@@ -10,7 +11,7 @@ import { pickBackup } from '../../core/backup/backup-import';
 import { useServices } from '../../hooks/use-services';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
-import { Screen, ScreenScrollView } from '../../ui/screen';
+import { Screen, ScreenScrollView, screenStyles } from '../../ui/screen';
 
 /** Opened from Settings and from onboarding. */
 export function ImportScreen(): ReactNode {
@@ -31,9 +32,11 @@ export function ImportScreen(): ReactNode {
           message="Choose a file that you exported from this app. You’ll see what it holds before anything changes."
         />
       </ScreenScrollView>
-      <ActionFooter progressTitle="Checking the file…" percent={percent}>
-        <Button label="Choose a file" onPress={() => chooseFile()} />
-      </ActionFooter>
+      <View style={screenStyles.footer}>
+        <ActionFooter progressTitle="Checking the file…" percent={percent}>
+          <Button label="Choose a file" onPress={() => chooseFile()} />
+        </ActionFooter>
+      </View>
     </Screen>
   );
 }

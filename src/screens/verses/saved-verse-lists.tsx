@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 
 import { NoteSummary } from '../../components/note-summary';
 import { SortableList } from '../../components/sortable-list';
-import { VerseExcerpt, VerseLabel } from '../../components/verse-excerpt';
-import { formatVerseLabel } from '../../core/bible/verse-ref';
+import { SourceLabel, VerseExcerpt, VerseLabel } from '../../components/verse-excerpt';
+import { formatPassageLabel, formatVerseLabel } from '../../core/bible/verse-ref';
 import { getNotePath, getVersePath } from '../../core/links/routes';
-import { listHighlightedVerses } from '../../core/verses/highlight-repository';
+import { joinAdjacentHighlights, listHighlightedVerses } from '../../core/verses/highlight-repository';
 import { listNotes } from '../../core/verses/note-repository';
 import { listPinnedVerses, reorderPins } from '../../core/verses/pin-repository';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
@@ -54,7 +54,7 @@ export function HighlightList(): ReactNode {
   const { items, loadMore } = usePagedQuery(['highlights'], listHighlightedVerses);
   return (
     <ScreenList
-      data={items}
+      data={items && joinAdjacentHighlights(items)}
       keyExtractor={({ verseId }) => String(verseId)}
       onEndReached={loadMore}
       ItemSeparatorComponent={CardGap}
@@ -67,7 +67,7 @@ export function HighlightList(): ReactNode {
           onPress={() => router.push(getVersePath(item.verseId))}
           style={styles.verse}
         >
-          <VerseLabel verse={item} />
+          <SourceLabel>{formatPassageLabel(item.displayIds)}</SourceLabel>
           <Text variant="excerpt">
             <VerseExcerpt verse={item} style={{ backgroundColor: colors[`${item.colour}Highlight`] }} />
           </Text>

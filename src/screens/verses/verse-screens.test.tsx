@@ -144,6 +144,15 @@ describe('saved verses', () => {
     expect(await screen.findByRole('button', { name: 'Romans 14:24' })).toHaveTextContent(/Now to him/);
   });
 
+  test('lists consecutive verses of one colour as one passage', async () => {
+    const app = await createTestApp({ translationId: 'web' });
+    await app.write(setHighlights, { verseIds: [50_004_006, 50_004_007], colour: 'blue' });
+
+    await renderApp(app, '/verses?segment=highlights');
+
+    expect(await screen.findByText('Philippians 4:6–7')).toBeVisible();
+  });
+
   test('reorders pins by accessibility action', async () => {
     const app = await createTestApp({ translationId: 'web' });
     for (const verseId of [1_001_001, 43_003_016])
