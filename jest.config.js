@@ -35,7 +35,7 @@ function createPhoneProject(platform) {
 
 module.exports = {
   // The first test of a file also transforms the modules that React Native loads lazily.
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
     {

@@ -1,15 +1,16 @@
 import { insertHistorySample } from './history-sample';
 import { insertTypicalSample } from './typical-sample';
+import { hasUserRecords } from '../../src/core/backup/backup-repository';
 import { importTranslation } from '../../src/core/bible/translation-import';
 import { startApp } from '../../src/core/startup/start-app';
 import { createWriteContext } from '../../src/core/time/write-context';
 import { truncateWal } from '../../src/db/maintenance';
 import type { Services } from '../../src/services/services';
 
-/** Fills the database and skips onboarding. After onboarding the database is the user's, and is left alone. */
+/** Fills the database and skips onboarding. Does nothing when the database has records. */
 export async function loadSampleData(services: Services, sampleName: 'typical' | 'ten-years'): Promise<void> {
   const app = await startApp(services);
-  if (app.preferenceStore.getPreferences().isOnboarded) return;
+  if (await app.database.runRead(hasUserRecords)) return;
 
   await importTranslation(app, 'web');
   await app.database.runWrite(async (connection) => {
