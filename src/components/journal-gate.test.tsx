@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestApp } from '../../test/create-test-app';
 import { enterText, flushUpdates, pressButton, renderApp, setAppState } from '../../test/render-app';
@@ -44,7 +44,7 @@ function countPrivateTexts() {
 test.each(['/', ...PRIVATE_URLS])('renders no private text at %s while locked', async (url) => {
   await renderLocked(url);
 
-  await screen.findAllByRole('heading');
+  await screen.findByRole('button', { name: url === '/' ? 'Begin' : /^Unlock/ });
   expect(countPrivateTexts()).toBe(0);
 });
 
@@ -89,9 +89,9 @@ test('hides the app in the app switcher while the lock is enabled', async () => 
 });
 
 test('shows the app in the app switcher again when the lock is disabled', async () => {
-  const app = await renderLocked('/');
+  const app = await renderLocked('/settings');
 
-  await act(() => app.journalLock.setEnabled(false));
+  fireEvent(await screen.findByLabelText('Lock the journal'), 'valueChange', false);
   await flushUpdates();
 
   expect(app.authentication.setAppSwitcherProtection).toHaveBeenLastCalledWith(false);
