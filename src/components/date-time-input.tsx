@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 import { useFormatter } from '../hooks/use-formatter';
 import { useServices } from '../hooks/use-services';
 import type { DateTimePickerProps } from '../services/date-time-picker';
+import { ListRow, type ListRowProps } from '../ui/list-row';
 
-export function DateTimeInput(props: Omit<DateTimePickerProps, 'formattedValue'>): ReactNode {
+type DateTimeInputProps = Omit<DateTimePickerProps, 'formattedValue'>;
+
+export function DateTimeInput(props: DateTimeInputProps): ReactNode {
   const { DateTimePicker } = useServices();
   const { formatDate, formatTime } = useFormatter();
   return (
@@ -15,4 +18,12 @@ export function DateTimeInput(props: Omit<DateTimePickerProps, 'formattedValue'>
       }
     />
   );
+}
+
+export function DateTimeRow({
+  icon,
+  title,
+  ...props
+}: DateTimeInputProps & Pick<ListRowProps, 'icon' | 'title'>): ReactNode {
+  return <ListRow icon={icon} title={title} accessory={<DateTimeInput {...props} />} />;
 }

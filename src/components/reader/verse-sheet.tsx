@@ -17,7 +17,7 @@ import { formatVerseLabel } from '../../core/bible/verse-ref';
 import type { ChapterVerse } from '../../core/bible/verse-repository';
 import { countCitingEntries } from '../../core/journal/journal-previews';
 import { appendToTodayEntry } from '../../core/journal/journal-repository';
-import { getNotePath } from '../../core/links/routes';
+import { getEntryPath, getNotePath } from '../../core/links/routes';
 import type { VerseAnnotations } from '../../core/verses/verse-annotations';
 import { useDatabaseMutation } from '../../hooks/use-database-mutation';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
@@ -53,7 +53,7 @@ export function VerseSheet({ verse, annotations, onSelectMore, onClose }: VerseS
       countCitingEntries(connection, displayId),
     ) ?? 0;
   const { mutate: addToJournal } = useDatabaseMutation(appendToTodayEntry, {
-    onSuccess: (date) => router.push(`/journal/${date}?focus=body`),
+    onSuccess: (date) => router.push(getEntryPath(date, { focusesBody: true })),
   });
   const label = formatVerseLabel(displayId);
 

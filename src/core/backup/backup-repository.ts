@@ -27,8 +27,11 @@ export async function countExportedRows(connection: Connection): Promise<RowCoun
 
 /** Returns false when the database holds nothing but settings. */
 export async function hasUserRecords(connection: Connection): Promise<boolean> {
-  const rowCounts = await countExportedRows(connection);
-  return [...rowCounts].some(([table, rowCount]) => table !== 'settings' && rowCount > 0);
+  for (const table of TABLE_CLASSIFICATION.exported) {
+    if (table === 'settings') continue;
+    if (await connection.selectFrom(table).selectAll().limit(1).executeTakeFirst()) return true;
+  }
+  return false;
 }
 
 export async function readRowBatch<Table extends ExportedTable>(

@@ -1,6 +1,5 @@
 import type { Connection } from '../../db/database';
 import { addDays } from '../../lib/local-date';
-import type { Verse } from '../bible/verse-repository';
 import { type Checklist, listTodayChecklists } from '../checklists/checklist-repository';
 import { type Deadline, listOpenDeadlinesBefore } from '../deadlines/deadline-repository';
 import { type DevotionalFlow, getDevotionalFlow } from '../devotional-flow/devotional-flow';
@@ -12,7 +11,6 @@ import { listPinnedVerses, type PinnedVerse } from '../verses/pin-repository';
 const UPCOMING_DAY_COUNT = 7;
 
 export interface Dashboard {
-  dailyVerse: Verse;
   devotionalFlow: DevotionalFlow;
   habits: TodayHabit[];
   deadlines: Deadline[];
@@ -39,10 +37,8 @@ export async function getDashboard(
     ])
     .executeTakeFirstOrThrow();
 
-  const devotionalFlow = await getDevotionalFlow(connection, today);
   return {
-    dailyVerse: devotionalFlow.verse,
-    devotionalFlow,
+    devotionalFlow: await getDevotionalFlow(connection, today),
     habits: await listTodayHabits(connection, today),
     deadlines: await listOpenDeadlinesBefore(connection, addDays(today, UPCOMING_DAY_COUNT + 1), timeZone),
     checklists: await listTodayChecklists(connection),

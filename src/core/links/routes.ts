@@ -1,3 +1,4 @@
+import type { LocalDate } from '../../lib/local-date';
 import type { ChapterRef } from '../bible/books';
 import { toVerseRef, type VerseId } from '../bible/verse-ref';
 
@@ -15,6 +16,10 @@ export function getVersePath(verseId: VerseId, route: ReaderRoute = 'passage'): 
 
 export function getNotePath(verseId: VerseId): string {
   return `/verses/${verseId}/note`;
+}
+
+export function getEntryPath(date: LocalDate, { focusesBody = false } = {}): string {
+  return `/journal/${date}${focusesBody ? '?focus=body' : ''}`;
 }
 
 export type ItemCollection =

@@ -56,7 +56,7 @@ export function DashboardScreen(): ReactNode {
                 />
               </View>
               <Column gap="md">
-                <DailyVerseCard verse={dashboard.dailyVerse} />
+                <DailyVerseCard verse={dashboard.devotionalFlow.verse} />
                 <ExportReminder />
               </Column>
             </>

@@ -12,7 +12,7 @@ import { GoalCard } from '../../components/goal-card';
 import type { Checklist } from '../../core/checklists/checklist-repository';
 import type { Dashboard } from '../../core/dashboard/dashboard-repository';
 import type { TodayHabit } from '../../core/habits/habit-summaries';
-import { getItemPath } from '../../core/links/routes';
+import { getEntryPath, getItemPath } from '../../core/links/routes';
 import type { LocalDate } from '../../lib/local-date';
 import { ListRow } from '../../ui/list-row';
 import { SectionHeader } from '../../ui/section';
@@ -38,7 +38,7 @@ export function buildDashboardSections(dashboard: Dashboard, today: LocalDate): 
           key="today"
           icon={Feather}
           title={hasJournalEntry ? 'Continue today’s prayer' : 'Write today’s prayer'}
-          onPress={() => router.push(`/journal/${today}?focus=body`)}
+          onPress={() => router.push(getEntryPath(today, { focusesBody: true }))}
         />,
       ],
     },

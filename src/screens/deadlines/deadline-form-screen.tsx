@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { ReminderOffsetField } from './reminder-offset-field';
-import { DateTimeInput } from '../../components/date-time-input';
+import { DateTimeRow } from '../../components/date-time-input';
 import { FormScreen } from '../../components/form-screen';
 import { FormRoute } from '../../components/item-route';
 import { ProjectField } from '../../components/project-field';
@@ -19,7 +19,6 @@ import { type LocalDateTime, toLocalDateTime } from '../../lib/time-zone';
 import { CardList } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-text-field';
-import { ListRow } from '../../ui/list-row';
 
 const DEFAULT_DUE_TIME = '17:00';
 
@@ -75,29 +74,21 @@ function DeadlineForm({ deadline, projectId }: { deadline?: Deadline; projectId:
         render={({ field: { value, onChange }, fieldState }) => (
           <Field label="Due" error={fieldState.invalid ? 'Choose a valid date and time.' : undefined}>
             <CardList>
-              <ListRow
+              <DateTimeRow
                 icon={CalendarDays}
                 title="Date"
-                accessory={
-                  <DateTimeInput
-                    mode="date"
-                    label="Due date"
-                    value={value.date}
-                    onChange={(date) => onChange({ ...value, date })}
-                  />
-                }
+                mode="date"
+                label="Due date"
+                value={value.date}
+                onChange={(date) => onChange({ ...value, date })}
               />
-              <ListRow
+              <DateTimeRow
                 icon={Clock}
                 title="Time"
-                accessory={
-                  <DateTimeInput
-                    mode="time"
-                    label="Due time"
-                    value={value.time}
-                    onChange={(time) => onChange({ ...value, time })}
-                  />
-                }
+                mode="time"
+                label="Due time"
+                value={value.time}
+                onChange={(time) => onChange({ ...value, time })}
               />
             </CardList>
           </Field>

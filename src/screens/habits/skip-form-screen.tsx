@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { DateTimeInput } from '../../components/date-time-input';
+import { DateTimeRow } from '../../components/date-time-input';
 import { FormScreen } from '../../components/form-screen';
 import { ItemRoute } from '../../components/item-route';
 import { findHabit, type Habit } from '../../core/habits/habit-repository';
@@ -11,7 +11,6 @@ import { useToday } from '../../hooks/use-current-time';
 import type { LocalDate } from '../../lib/local-date';
 import { CardList } from '../../ui/card';
 import { Field } from '../../ui/field';
-import { ListRow } from '../../ui/list-row';
 import { SwitchRow } from '../../ui/switch-row';
 
 export function SkipFormScreen(): ReactNode {
@@ -52,27 +51,19 @@ function SkipForm({ habit }: { habit: Habit }): ReactNode {
         error={endFieldState.error?.message}
       >
         <CardList>
-          <ListRow
+          <DateTimeRow
             title="First day"
-            accessory={
-              <DateTimeInput
-                mode="date"
-                label="First day"
-                value={startField.value}
-                onChange={changeStartDate}
-              />
-            }
+            mode="date"
+            label="First day"
+            value={startField.value}
+            onChange={changeStartDate}
           />
-          <ListRow
+          <DateTimeRow
             title="Last day"
-            accessory={
-              <DateTimeInput
-                mode="date"
-                label="Last day"
-                value={endField.value}
-                onChange={endField.onChange}
-              />
-            }
+            mode="date"
+            label="Last day"
+            value={endField.value}
+            onChange={endField.onChange}
           />
         </CardList>
       </Field>

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 
 import { MonthCalendar } from '../../components/month-calendar';
 import { listEntryDates } from '../../core/journal/journal-previews';
+import { getEntryPath } from '../../core/links/routes';
 import { useToday } from '../../hooks/use-current-time';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { getStartOfMonth, type LocalDate } from '../../lib/local-date';
@@ -22,7 +23,7 @@ export function EntryDateSheet({ onClose }: { onClose: () => void }): ReactNode 
 
   function openEntry(date: LocalDate): void {
     onClose();
-    router.push(`/journal/${date}`);
+    router.push(getEntryPath(date));
   }
 
   return (

@@ -10,6 +10,7 @@ import {
   listEntryDates,
   listJournalPreviews,
 } from '../../core/journal/journal-previews';
+import { getEntryPath } from '../../core/links/routes';
 import { useToday } from '../../hooks/use-current-time';
 import { useDatabaseQuery } from '../../hooks/use-database-query';
 import { useFormatter } from '../../hooks/use-formatter';
@@ -39,7 +40,7 @@ export function EntryList(): ReactNode {
       emptyState={
         <EmptyState
           title="No entries yet – write today’s prayer."
-          action={{ label: 'Write', icon: Feather, onPress: () => router.push(`/journal/${today}`) }}
+          action={{ label: 'Write', icon: Feather, onPress: () => router.push(getEntryPath(today)) }}
         />
       }
     />
@@ -59,7 +60,7 @@ function MonthHeader({ month }: { month: LocalDate }): ReactNode {
 
 function AnniversaryCard({ entry }: { entry: JournalPreview }): ReactNode {
   return (
-    <Card tone="accentContainer" onPress={() => router.push(`/journal/${entry.date}`)} style={styles.card}>
+    <Card tone="accentContainer" onPress={() => router.push(getEntryPath(entry.date))} style={styles.card}>
       <Text variant="overline" color="accent">
         One year ago today
       </Text>

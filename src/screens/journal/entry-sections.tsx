@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { JournalEntryCard } from './journal-entry-card';
 import type { JournalPreview } from '../../core/journal/journal-previews';
 import { groupBy } from '../../lib/group-by';
-import type { LocalDate } from '../../lib/local-date';
+import { getStartOfMonth, type LocalDate } from '../../lib/local-date';
 import type { ListSection } from '../../ui/sectioned-list';
 
 /** Returns one section a month. `renderHeader` receives the month's first day. */
@@ -11,7 +11,7 @@ export function buildEntrySections(
   entries: JournalPreview[],
   renderHeader: (month: LocalDate) => ReactElement,
 ): ListSection[] {
-  return [...groupBy(entries, ({ date }) => `${date.slice(0, 7)}-01`)].map(([month, monthEntries]) => ({
+  return [...groupBy(entries, ({ date }) => getStartOfMonth(date))].map(([month, monthEntries]) => ({
     key: month,
     header: renderHeader(month),
     hasSeparateCards: true,

@@ -4,6 +4,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { JournalPreview } from '../../core/journal/journal-previews';
+import { getEntryPath } from '../../core/links/routes';
 import { useFormatter } from '../../hooks/use-formatter';
 import { getDayOfMonth } from '../../lib/local-date';
 import { Card } from '../../ui/card';
@@ -25,7 +26,7 @@ export const JournalEntryCard = memo(function JournalEntryCard({
   const { formatDate } = useFormatter();
 
   return (
-    <Card onPress={() => router.push(`/journal/${date}`)} style={styles.card}>
+    <Card onPress={() => router.push(getEntryPath(date))} style={styles.card}>
       <Column align="center" style={styles.date}>
         <Text variant="overline" color="textSecondary" isCompact>
           {formatDate(date, 'shortWeekday')}

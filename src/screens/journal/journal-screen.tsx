@@ -9,6 +9,7 @@ import { EntryDateSheet } from './entry-date-sheet';
 import { EntryList } from './entry-list';
 import { PrayerList } from './prayer-list';
 import { LockedState } from '../../components/journal-gate';
+import { getEntryPath } from '../../core/links/routes';
 import { useToday } from '../../hooks/use-current-time';
 import { useJournalLock } from '../../hooks/use-journal-lock';
 import { useRouteOption } from '../../hooks/use-route-option';
@@ -68,7 +69,7 @@ function UnlockedJournal(): ReactNode {
                   icon={Plus}
                   variant="primary"
                   label="Write today’s entry"
-                  onPress={() => router.push(`/journal/${today}`)}
+                  onPress={() => router.push(getEntryPath(today))}
                 />
               </>
             )}

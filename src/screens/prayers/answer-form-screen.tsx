@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { PrayerRoute } from './prayer-route';
-import { DateTimeInput } from '../../components/date-time-input';
+import { DateTimeRow } from '../../components/date-time-input';
 import { FormScreen } from '../../components/form-screen';
 import { answerPrayerRequest, type PrayerRequest } from '../../core/prayers/prayer-repository';
 import { createAnswerSchema } from '../../core/prayers/prayer-values';
@@ -12,7 +12,6 @@ import { useToday } from '../../hooks/use-current-time';
 import { CardList } from '../../ui/card';
 import { Field } from '../../ui/field';
 import { FormTextField } from '../../ui/form-text-field';
-import { ListRow } from '../../ui/list-row';
 
 export function AnswerFormScreen(): ReactNode {
   return <PrayerRoute>{(request) => <AnswerForm request={request} />}</PrayerRoute>;
@@ -46,17 +45,13 @@ function AnswerForm({ request: { id, answeredOn, answerNote } }: { request: Pray
         render={({ field, fieldState }) => (
           <Field label="When" error={fieldState.error?.message}>
             <CardList>
-              <ListRow
+              <DateTimeRow
                 icon={CalendarDays}
                 title="Date"
-                accessory={
-                  <DateTimeInput
-                    mode="date"
-                    label="Answered on"
-                    value={field.value}
-                    onChange={field.onChange}
-                  />
-                }
+                mode="date"
+                label="Answered on"
+                value={field.value}
+                onChange={field.onChange}
               />
             </CardList>
           </Field>

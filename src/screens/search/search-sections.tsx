@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { type SearchResult, SearchResultRow } from './search-result-row';
 import { formatVerseLabel } from '../../core/bible/verse-ref';
-import { getItemPath, getNotePath, getVersePath } from '../../core/links/routes';
+import { getEntryPath, getItemPath, getNotePath, getVersePath } from '../../core/links/routes';
 import type { SearchableItem } from '../../core/search/item-search';
 import type { SearchResults, SearchScope } from '../../core/search/search-groups';
 import type { SearchPage } from '../../core/search/search-repository';
@@ -69,7 +69,7 @@ export function buildSearchSections(
     buildSection('Journal', 'journal', results.entries, ({ date, text }) => ({
       label: formatDate(date, 'monthDayYear'),
       text,
-      path: `/journal/${date}`,
+      path: getEntryPath(date),
     })),
     buildSection('Notes', 'notes', results.notes, ({ verseId, displayId, text }) => ({
       label: formatVerseLabel(displayId),
