@@ -79,6 +79,15 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
+      // Prettier turns a space between two JSX children into this literal.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native accepts a string child only inside a Text component.',
+        },
+      ],
     },
   },
   {

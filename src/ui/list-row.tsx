@@ -42,7 +42,7 @@ export function ListRow({
   const hasChevron = trailing === undefined && props.onPress;
   const content = (
     <>
-      {leading && <View style={styles.leading}>{leading}</View>}{' '}
+      {leading && <View style={styles.leading}>{leading}</View>}
       {icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <Row fill wrap justify="space-between" style={styles.texts}>
         <View style={styles.titles}>

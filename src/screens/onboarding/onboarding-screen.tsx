@@ -42,7 +42,6 @@ export function OnboardingScreen(): ReactNode {
         <LandscapeBackground period="morning" hillHeight={hillHeight} />
         <Column gap="sm" style={[styles.column, styles.headline]}>
           <Text variant={isShort ? 'heading' : 'display'} color="onIllustration" role="heading">
-            {' '}
             A quiet place{isShort ? ' ' : '\n'}for each day.
           </Text>
           <Text color="onIllustration">No account. Everything stays on this phone.</Text>
